@@ -1,0 +1,4 @@
+/** @typedef {'restaurant'|'cafe'|'sight'|'museum'|'park'|'shopping'} Category */
+
+/** @type {Category[]} */
+export const CATEGORIES = ['restaurant', 'cafe', 'sight', 'museum', 'park', 'shopping'];
