@@ -1,0 +1,1 @@
+export const IMPULSE_RECORDS = {};
