@@ -1,0 +1,5 @@
+import StackPage from '../components/StackPage';
+
+export default function EditCategoriesScreen() {
+  return <StackPage />;
+}

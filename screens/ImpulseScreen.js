@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import TabPage from '../components/TabPage';
+
+export default function ImpulseScreen() {
+  const { t } = useTranslation();
+  return <TabPage title={t('tabs.Impulse')} />;
+}

@@ -1,0 +1,5 @@
+import StackPage from '../components/StackPage';
+
+export default function SourcesScreen() {
+  return <StackPage />;
+}
