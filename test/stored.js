@@ -1,0 +1,21 @@
+/** The keys and texts under which version 1 of the storage format holds the given records. */
+export function storedEntries(records = {}) {
+  return Object.fromEntries(
+    Object.entries(records).map(([name, data]) => [
+      `picker/${name}`,
+      JSON.stringify({ version: 1, data }),
+    ]),
+  );
+}
+
+/** A whole settings record, with the given changes. */
+export const settings = (changes) => ({
+  language: 'system',
+  unit: 'km',
+  mapsApp: 'default',
+  radiusKm: 3,
+  sort: 'distance',
+  categories: ['restaurant', 'cafe', 'sight', 'museum', 'park', 'shopping'],
+  cityId: null,
+  ...changes,
+});
