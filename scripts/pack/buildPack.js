@@ -1,0 +1,50 @@
+import { CATEGORIES } from '../../constants/categories.js';
+import { distanceM } from '../../utils/geo.js';
+import { MAX_RADIUS_KM } from '../../utils/radius.js';
+import { Circle } from '../../utils/search/gauge.js';
+import { checksumOf, FORMAT_VERSION, TILE_ROWS } from '../../utils/search/tileFormat.js';
+import { indexTiles } from '../../utils/search/tileIndex.js';
+import { TAGS } from '../../utils/vocabulary.js';
+import { encodeTile } from './encodeTile.js';
+import { boxOf, partition } from './partition.js';
+
+/** The cities in which the widest search finds something. */
+function coveredCities(cities, groups) {
+  const radiusM = MAX_RADIUS_KM * 1000;
+  const groupsIn = indexTiles(groups.map((places) => ({ box: boxOf(places), places })));
+  return cities.filter((city) =>
+    groupsIn(new Circle(city, radiusM)).some(({ places }) =>
+      places.some((place) => distanceM(city, place) <= radiusM),
+    ),
+  );
+}
+
+/**
+ * Lays out a pack. Its tiles are encoded one at a time, as `tiles` is read, and the manifest is
+ * complete after the last.
+ * @param {import('./merge.js').MergedPlace[]} places
+ * @param {{ sources?: object[], cities?: import('../../utils/geo.js').Point[] }} about
+ * @returns {{ manifest: object, tileCount: number, tiles: Iterable<[string, Uint8Array]> }}
+ */
+export function buildPack(places, { sources = [], cities = [] }) {
+  const groups = partition(places, TILE_ROWS);
+  const manifest = {
+    format: FORMAT_VERSION,
+    placeCount: places.length,
+    sources,
+    cities: coveredCities(cities, groups),
+    categories: CATEGORIES,
+    tags: TAGS,
+    tiles: [],
+  };
+
+  function* encodeTiles() {
+    for (const [index, group] of groups.entries()) {
+      const { bytes, box } = encodeTile(group);
+      const name = `t${index}`;
+      manifest.tiles.push({ name, box, bytes: bytes.length, checksum: checksumOf(bytes) });
+      yield [name, bytes];
+    }
+  }
+  return { manifest, tileCount: groups.length, tiles: encodeTiles() };
+}

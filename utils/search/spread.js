@@ -1,0 +1,68 @@
+import { bearingDeg, EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../geo.js';
+import { evenSteps } from './matches.js';
+
+/** How many matches are looked at for each one that is wanted. */
+const SAMPLES_PER_PICK = 4;
+const FINEST_ZOOM = 4;
+
+/**
+ * Where a match lies as seen from above the fix, with the radius as the unit.
+ * @param {import('./gauge.js').Circle} circle
+ * @param {import('./matches.js').Hit} hit
+ */
+export function plot({ centre, radiusM }, hit) {
+  const angle = bearingDeg(centre, hit) * RADIANS_PER_DEGREE;
+  const reach = hit.distanceM / radiusM;
+  return { hit, x: reach * Math.sin(angle), y: reach * Math.cos(angle) };
+}
+
+/**
+ * A sample follows the crowd, and would miss a lone place on the outskirts. Those lie in blocks
+ * wider than a cell, so such blocks give every row that is in a cell of its own.
+ */
+function outskirts(matches, cellM) {
+  const cellDeg = cellM / (EARTH_RADIUS_M * RADIANS_PER_DEGREE);
+  const narrowing = Math.cos(matches.circle.centre.lat * RADIANS_PER_DEGREE);
+  const hits = [];
+  for (const group of matches.groups) {
+    const { boxes, frame } = group.tile;
+    const at = group.block * 4;
+    const side = Math.max(boxes[at + 1] - boxes[at], (boxes[at + 3] - boxes[at + 2]) * narrowing);
+    if (side <= cellDeg * frame.scale) continue;
+    for (let rest = group.mask; rest !== 0; rest &= rest - 1) hits.push(matches.hitOf(group, rest));
+  }
+  return hits;
+}
+
+/**
+ * At most `max` matches that picture them all. Every occupied cell of a coarse grid gets one;
+ * finer grids then spend what is left where places crowd.
+ * @param {import('./matches.js').Matches} matches
+ * @returns {import('./matches.js').Hit[]}
+ */
+export function spread(matches, max) {
+  if (matches.total <= max || max < 1) return matches.sample(max);
+
+  const { circle } = matches;
+  const side = Math.floor(Math.sqrt(max));
+  const points = [
+    ...matches.sample(max * SAMPLES_PER_PICK),
+    ...outskirts(matches, (2 * circle.radiusM) / side),
+  ].map((hit) => plot(circle, hit));
+
+  const chosen = [];
+  for (let cells = side; cells <= side * FINEST_ZOOM && chosen.length < max; cells *= 2) {
+    const half = (cells / 2) * (1 - 1e-9);
+    const cellOf = ({ x, y }) => Math.floor((x + 1) * half) * cells + Math.floor((y + 1) * half);
+    const taken = new Uint8Array(cells * cells);
+    for (const point of chosen) taken[cellOf(point)] = 1;
+    const fresh = points.filter((point) => {
+      const cell = cellOf(point);
+      if (taken[cell] === 1) return false;
+      taken[cell] = 1;
+      return true;
+    });
+    for (const index of evenSteps(fresh.length, max - chosen.length)) chosen.push(fresh[index]);
+  }
+  return chosen.map((point) => point.hit);
+}
