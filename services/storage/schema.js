@@ -3,8 +3,9 @@ import { CATEGORIES } from '../../constants/categories';
 import { DAILY_LIMITS, LANGUAGE_SETTINGS, MAPS_APPS, SORTS, UNITS } from '../../constants/choices';
 import { clampRadius, DEFAULT_RADIUS_KM } from '../../utils/radius';
 import { count, localDay } from './fields';
+import { HOBBY_RECORDS } from './hobbyRecords';
 import { IMPULSE_RECORDS } from './impulseRecords';
-import { PLAY_RECORDS } from './playRecords';
+import { ROULETTE_RECORDS } from './rouletteRecords';
 
 /** Raise this, and add a migration, whenever a released record changes shape. */
 export const STORAGE_VERSION = 1;
@@ -87,5 +88,6 @@ export const RECORDS = {
     initial: null,
   },
   ...IMPULSE_RECORDS,
-  ...PLAY_RECORDS,
+  ...ROULETTE_RECORDS,
+  ...HOBBY_RECORDS,
 };
