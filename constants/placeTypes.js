@@ -106,16 +106,16 @@ export const PLACE_TYPES = [
     label: { en: 'Pub', ko: '주점' },
     categories: ['restaurant'],
     broad: true,
-    words: 'pub, tavern, gastropub, 주점, 호프, 포차',
-    unless: `제주점, 전주점, 청주점, 광주점, 공주점, 경주점, 원주점, 충주점, 진주점, 파주점,
-      양주점, 여주점, 상주점, 영주점, 나주점, 울주점, 무주점, 성주점`,
+    words: 'pub, tavern, gastropub, 호프, 포차',
+    vague: '주점',
   },
   {
     id: 'family_restaurant',
     label: { en: 'Family restaurant', ko: '패밀리 레스토랑' },
     categories: ['restaurant'],
     words: 'family restaurant, 패밀리레스토랑, ファミリーレストラン',
-    leads: 'ガスト, デニーズ, ジョナサン, ココス, ロイヤルホスト, ジョイフル',
+    leads: `ガスト, デニーズ, ジョナサン, ココス, ロイヤルホスト, ジョイフル, dennys, applebees,
+      chilis, tgi fridays, ビッグボーイ`,
   },
   {
     id: 'pork',
@@ -156,7 +156,7 @@ export const PLACE_TYPES = [
     label: { en: 'Attraction', ko: '관광지' },
     categories: ['sight'],
     broad: true,
-    vague: 'attraction, tourist attraction, 관광명소',
+    vague: 'attraction, tourist attraction, 관광명소, 관광지',
     kinds: ['관광단지'],
   },
   {
@@ -201,6 +201,7 @@ export const PLACE_TYPES = [
     categories: ['sight'],
     within: ['historic'],
     vague: 'city gate',
+    clues: '광화문, 숭례문, 흥인지문',
     kinds: ['문'],
   },
   {
@@ -217,6 +218,8 @@ export const PLACE_TYPES = [
     categories: ['sight'],
     within: ['historic'],
     words: 'tomb, 왕릉, 고분, 고분군, 묘역, 古墳',
+    clues: '릉',
+    unless: '강릉',
     kinds: ['고분, 능'],
   },
   {
@@ -268,7 +271,7 @@ export const PLACE_TYPES = [
     label: { en: 'Place of worship', ko: '종교 시설' },
     categories: ['sight'],
     broad: true,
-    kinds: ['place_of_worship', '종교성지'],
+    kinds: ['place_of_worship', '종교성지', 'monastery'],
   },
   {
     id: 'temple',
@@ -278,6 +281,16 @@ export const PLACE_TYPES = [
     words: 'temple, 사찰, 寺, 大師',
     vague: '절, 사원',
     kinds: ['불교'],
+  },
+  {
+    id: 'temple_or_shrine',
+    label: { en: 'Temple or shrine', ko: '사찰·사당' },
+    categories: ['sight'],
+    broad: true,
+    within: ['worship', 'temple'],
+    clues: '사',
+    unless: `청사, 관사, 역사, 회사, 공사, 본사, 기사, 상사, 신문사, 행사, 교사, 택사, 숙사, 재사,
+      객사, 정사, 농사, 열사, 의사, 천사`,
   },
   {
     id: 'shrine',
@@ -292,7 +305,7 @@ export const PLACE_TYPES = [
     label: { en: 'Church', ko: '교회·성당' },
     categories: ['sight'],
     within: ['worship'],
-    words: 'church, cathedral, chapel, basilica, kirche, 교회, 성당, 教会, 教堂',
+    words: 'church, cathedral, chapel, basilica, kirche, 교회, 성당, 教会, 教堂, abbey',
     leads: 'chiesa, eglise, basilica, basilique, cattedrale, cathedrale, duomo',
     kinds: ['기독교'],
   },
@@ -346,11 +359,12 @@ export const PLACE_TYPES = [
   },
   {
     id: 'street',
-    label: { en: 'Street', ko: '거리' },
+    label: { en: 'Street or walk', ko: '거리·길' },
     categories: ['sight'],
     words: '거리, 골목',
-    kinds: ['골목길, 문화거리'],
+    clues: '길',
     unless: '사거리, 삼거리, 오거리, 먹거리, 볼거리',
+    kinds: ['골목길, 문화거리'],
   },
   {
     id: 'trail',
@@ -402,8 +416,9 @@ export const PLACE_TYPES = [
     label: { en: 'Harbour', ko: '항구' },
     categories: ['sight'],
     words: 'harbour, harbor, 항구, 포구, 선착장, 漁港',
+    clues: '항',
+    unless: '마포구, 포항, 공항',
     kinds: ['항구/포구'],
-    unless: '마포구',
   },
   {
     id: 'island',
@@ -417,6 +432,9 @@ export const PLACE_TYPES = [
     categories: ['sight'],
     words: '오름',
     vague: 'mountain, peak',
+    clues: '산',
+    unless: `부산, 울산, 유산, 동산, 서산, 양산, 경산, 안산, 군산, 아산, 익산, 논산, 괴산, 예산,
+      금산, 오산, 마산, 일산, 용산, 광산, 수산, 둔산, 성산, 축산`,
     kinds: ['산, 고개, 오름, 봉우리'],
   },
   {
@@ -448,9 +466,9 @@ export const PLACE_TYPES = [
   {
     id: 'scenery',
     label: { en: 'Natural scenery', ko: '자연 경관' },
-    categories: ['sight'],
+    categories: ['sight', 'park'],
     broad: true,
-    kinds: ['자연관광'],
+    kinds: ['자연관광', '자연경관(산)', '자연공원'],
   },
 
   // Museums
@@ -521,6 +539,7 @@ export const PLACE_TYPES = [
     categories: ['park', 'sight'],
     words: 'garden, 정원, 庭園',
     leads: 'jardin, giardino, giardini',
+    kinds: ['수목원ㆍ정원'],
   },
   {
     id: 'botanical_garden',
@@ -589,6 +608,7 @@ export const PLACE_TYPES = [
     id: 'national_park',
     label: { en: 'National park', ko: '국립공원' },
     categories: ['park'],
+    within: ['nature_reserve'],
     words: 'national park, 국립공원, 国立公園',
   },
   {
@@ -601,7 +621,8 @@ export const PLACE_TYPES = [
     id: 'nature_reserve',
     label: { en: 'Nature reserve', ko: '자연·생태 공원' },
     categories: ['park', 'sight'],
-    words: 'nature reserve, nature preserve, nature area, wetland, 생태공원, 자연공원, 습지',
+    words: 'nature reserve, nature preserve, nature area, wetland, 생태공원, 습지',
+    clues: '도시자연공원',
     kinds: ['생태관광지'],
   },
   {
@@ -647,6 +668,7 @@ export const PLACE_TYPES = [
     id: 'outlet',
     label: { en: 'Outlet', ko: '아웃렛' },
     categories: ['shopping'],
+    within: ['mall'],
     words: '아웃렛, 아울렛, アウトレット',
     vague: 'outlet',
   },
@@ -654,7 +676,9 @@ export const PLACE_TYPES = [
     id: 'department_store',
     label: { en: 'Department store', ko: '백화점' },
     categories: ['shopping'],
-    words: 'department store, 백화점, 百貨店, 百貨',
+    words: 'department store, 百貨店, 百貨',
+    vague: '백화점',
+    leads: '롯데백화점, 현대백화점, 신세계백화점, 갤러리아백화점',
   },
   {
     id: 'tax_free',
@@ -707,7 +731,7 @@ export const PLACE_TYPES = [
     categories: ['shopping'],
     words: '액세서리, 악세사리',
     vague: 'accessories',
-    kinds: ['액세서리/잡화 소매업'],
+    kinds: ['액세서리/잡화 소매업', 'fashion_accessories'],
   },
   {
     id: 'jewellery',

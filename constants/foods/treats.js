@@ -13,7 +13,10 @@ export const TREATS = [
       에스프레소, コーヒー, 珈琲, 咖啡`,
     clues: `starbucks, caffe nero, peets, tim hortons, roasters, roastery, 스타벅스, 투썸, 이디야,
       빽다방, 할리스, 엔제리너스, 탐앤탐스, 파스쿠찌, 폴바셋, 로스터스, 로스터리, 로스터즈, 더벤티,
-      スターバックス, ドトール, タリーズ, エクセルシオール, ルノアール, 喫茶, 星巴克`,
+      スターバックス, ドトール, タリーズ, エクセルシオール, ルノアール, 喫茶, 星巴克,
+      twosome place, gloria jeans, mccafe, doutor, segafredo, 카페베네, 매머드, サンマルクカフェ,
+      coffeebar`,
+    chains: 'costa',
   },
   {
     id: 'tea',
@@ -22,8 +25,8 @@ export const TREATS = [
     words: `tea, tea house, tea room, salon de the, 찻집, 전통차, 티하우스, 티룸, 紅茶, 日本茶,
       茶館`,
     vague: '차, お茶',
-    clues: 'matcha, 다원, 오설록, 홍차, 녹차',
-    unless: '다원식, 다원가든, 바다원',
+    clues: 'matcha, 오설록',
+    unless: '파티룸, 멀티룸, 뷰티룸',
   },
   {
     id: 'bubble_tea',
@@ -31,8 +34,7 @@ export const TREATS = [
     emoji: '🧋',
     within: ['tea'],
     words: 'bubble tea, boba, milk tea, 버블티, 밀크티, タピオカ',
-    clues: 'gong cha, chatime, kung fu tea, 공차, 팔공티, ゴンチャ',
-    unless: '공차는',
+    clues: 'gong cha, chatime, kung fu tea, 공차, 팔공티, ゴンチャ, tealive, sharetea',
   },
   {
     id: 'juice',
@@ -51,9 +53,10 @@ export const TREATS = [
       ベーカリー, パン屋, ブーランジェリー, 麵包, 烘焙坊`,
     vague: 'bread, パン',
     clues: `greggs, paris baguette, tous les jours, fournil, bakers, 파리바게, 파리크라상,
-      뚜레쥬르, 뚜레주르, 성심당, 베이크, パン工房, 製パン`,
+      뚜레쥬르, 뚜레주르, 성심당, 베이크, パン工房, 製パン, le pain quotidien, gails`,
+    chains: 'paul',
+    unless: '빵빵, 빵꾸, 빵터, 베이크드, 찐빵, 붕어빵, 공갈빵',
     kinds: ['빵/도넛'],
-    unless: '빵빵, 빵꾸, 빵터, 베이크드',
   },
   {
     id: 'dessert',
@@ -89,6 +92,7 @@ export const TREATS = [
     emoji: '🥯',
     within: ['bakery'],
     words: 'bagel, beigel, 베이글, ベーグル',
+    clues: 'bagelstein, bagelry',
   },
   {
     id: 'ice_cream',
@@ -107,6 +111,7 @@ export const TREATS = [
     within: ['dessert'],
     words: 'shaved ice, shave ice, bingsu, bingsoo, 빙수, 팥빙수, かき氷, 剉冰',
     clues: '설빙',
+    unless: '웰빙수',
   },
   {
     id: 'waffle',
