@@ -8,6 +8,7 @@ export const colors = {
   hairline: 'rgba(255, 255, 255, 0.1)',
   divider: 'rgba(185, 84, 236, 0.18)',
   scrim: 'rgba(8, 5, 12, 0.72)',
+  shade: 'rgba(16, 8, 20, 0.42)',
   clear: 'transparent',
   // Too faint against the page for small text: use it on icons, borders and glows.
   accent: '#CC31E8',
@@ -29,6 +30,24 @@ export const categoryColors = {
   museum: '#BB86FC',
   park: '#6BCF7F',
   shopping: '#748FFC',
+};
+
+export const urgeColors = {
+  snacks: '#FFD93D',
+  drinks: '#FF8FB8',
+  delivery: '#4ECDC4',
+  shopping: '#8FA5FF',
+  gaming: '#6BCF7F',
+  social: '#5CC8FF',
+  sleep: '#C9A0FF',
+  smoking: '#FFA573',
+};
+
+/** Each intensity burns hotter than the last. White text keeps its contrast on every ground. */
+export const heat = {
+  mild: { flame: '#FFE08A', ground: ['#6B4A7E', '#3A2A55'], glow: '0 0 10px #FFE08A26' },
+  medium: { flame: '#FFB35C', ground: ['#B04A14', '#5E2150'], glow: '0 0 18px #FF8A3D4D' },
+  spicy: { flame: '#FF7A6B', ground: ['#D3191F', '#6E0B45'], glow: '0 0 26px #FF3B3080' },
 };
 
 export const gradients = {
