@@ -1,5 +1,4 @@
 import { HELP, readArguments } from './import/args.js';
-import { build } from './import/build.js';
 import { ImportError } from './import/errors.js';
 import { catalogueFromEnvironment } from './import/inputs.js';
 import { createProgress } from './import/progress.js';
@@ -15,7 +14,11 @@ async function main() {
   const typed = { paths, catalogue, options };
   const { request, message } = ifStale ? planIfStale(out, typed) : { request: typed };
   if (message) progress.log(message);
-  if (request) await build(request, out, progress);
+  if (!request) return;
+
+  // Loaded late, so that `npm start` is not kept waiting when there is nothing to do.
+  const { build } = await import('./import/build.js');
+  await build(request, out, progress);
 }
 
 try {

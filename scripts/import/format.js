@@ -32,9 +32,8 @@ export const stemOf = (path) => basename(path).replace(EXTENSION, '');
 /** Whether the text opens with a one-line object that is a place, and not a list of places. */
 function opensWithRecord(head) {
   try {
-    return !Object.values(JSON.parse(head.trimStart().split(/[\r\n]/, 1)[0])).some(
-      (value) => Array.isArray(value) && value.some((item) => typeof item === 'object'),
-    );
+    const { features, elements } = JSON.parse(head.trimStart().split(/[\r\n]/, 1)[0]);
+    return !Array.isArray(features ?? elements);
   } catch {
     return false;
   }
@@ -56,7 +55,8 @@ export async function detectFormat(path) {
   const known = UNSUPPORTED.find(([pattern]) => pattern.test(magic));
   if (known) throw unknownFormat(known[1]);
   const isUtf16 = /^(\xff\xfe|\xfe\xff)/.test(magic);
-  if (!isUtf16 && /[\x00-\x08]/.test(magic)) throw unknownFormat('binary data of another kind');
+  const controlBytes = magic.match(/[\x00-\x08\x0e-\x1f]/g)?.length ?? 0;
+  if (!isUtf16 && controlBytes > magic.length / 32) throw unknownFormat('not text');
 
   const extension = EXTENSION.exec(path)?.[1].toLowerCase() ?? '';
   if (['csv', 'tsv'].includes(extension)) return 'csv';

@@ -53,7 +53,11 @@ export const hasOsmType = (tags) =>
 function findType(tags, notable) {
   for (const { category, key, values, ifNotable } of TAG_TABLE) {
     if (typeof tags[key] !== 'string' || (ifNotable && !notable)) continue;
-    const value = tags[key].split(/\s*;\s*/).find((part) => values.has(part));
+    const value = tags[key]
+      .toLowerCase()
+      .split(';')
+      .map((part) => part.trim())
+      .find((part) => values.has(part));
     if (value) return { category, kind: `${key}=${value}` };
   }
   return undefined;

@@ -2,6 +2,7 @@ import {
   existsSync,
   mkdirSync,
   readdirSync,
+  readFileSync,
   realpathSync,
   renameSync,
   rmSync,
@@ -12,7 +13,7 @@ import { ImportError } from './errors.js';
 import { shown } from './paths.js';
 
 export const RECORD_FILE = 'inputs.json';
-const BUNDLED_FILES = ['manifest.json', 'index.js'];
+const INDEX_FILES = [RECORD_FILE, 'manifest.json', 'index.js'];
 const DESKTOP_LITTER = ['.DS_Store', 'Thumbs.db', 'desktop.ini'];
 
 const isTile = (name) => name.endsWith('.tile');
@@ -24,7 +25,17 @@ const entriesOf = (dir) =>
 
 export const holdsAnything = (dir) => entriesOf(dir).length > 0;
 
-export const hasBundledFiles = (dir) => BUNDLED_FILES.every((name) => existsSync(join(dir, name)));
+const hasAll = (dir, names) => names.every((name) => existsSync(join(dir, name)));
+
+/** Whether every file that the app bundles is there. */
+export function isComplete(dir) {
+  try {
+    const { tiles } = JSON.parse(readFileSync(join(dir, 'manifest.json'), 'utf8'));
+    return hasAll(dir, ['index.js', ...tiles.map(({ name }) => `${name}.tile`)]);
+  } catch {
+    return false;
+  }
+}
 
 /** Refuses a destination whose replacement would delete anything but a pack. */
 export function checkReplaceable(dir) {
@@ -33,11 +44,12 @@ export function checkReplaceable(dir) {
   };
   if (existsSync(dir) && !statSync(dir).isDirectory()) refuse('it is a file');
   const entries = entriesOf(dir);
-  const isOwn = ({ name }) => isTile(name) || [RECORD_FILE, ...BUNDLED_FILES].includes(name);
+  const isOwn = ({ name }) => isTile(name) || INDEX_FILES.includes(name);
   const foreign = entries.find((entry) => !entry.isFile() || !isOwn(entry));
   if (foreign) refuse(`it holds ${foreign.name}`);
   // Any project may have an index.js or a manifest.json, so those alone prove nothing.
-  if (entries.length > 0 && !entries.some(({ name }) => isTile(name))) refuse('it has no tiles');
+  const isPack = entries.some(({ name }) => isTile(name)) || hasAll(dir, INDEX_FILES);
+  if (entries.length > 0 && !isPack) refuse('it has no tiles');
 }
 
 function isRunning(pid) {

@@ -16,7 +16,7 @@ const RECORD = v.object({
 
 /** @typedef {v.InferOutput<typeof RECORD>} BuildRecord What a pack was built from, and by. */
 
-const IMPORTED = /\b(?:from|import)\s*\(?\s*'([^']+)'/g;
+const IMPORTED = /(?:^(?:import|export|\}).* from |await import\()'([^']+)'/gm;
 
 /** A hash of the command, of every module and table that it imports, and of its libraries. */
 function hashCode() {

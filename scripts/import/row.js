@@ -3,6 +3,7 @@ import { categoryNamed } from './fields.js';
 import { classifyStore } from './koreanStores.js';
 
 const MAX_NAME_LENGTH = 200;
+const GAPS = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
 const YES = /^(true|yes|y|1|o|예)$/i;
 const CLOSED = /^(closed|permanently.closed|closed.permanently|폐업|휴업|취소|말소)/i;
 const NO_VALUE = /^(-|n\/?a|#n\/a|null|nan|none|\\n)?$/i;
@@ -11,13 +12,13 @@ const COMPASS = /^([\d.,]+) ?°? ?([NSEW]?)$/i;
 
 /** A value as one line of text. A list, as of cuisines, is joined in OpenStreetMap's way. */
 function textOf(value) {
-  if (typeof value === 'string') return value.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+  if (typeof value === 'string') return value.normalize().replace(GAPS, ' ').trim();
   if (Array.isArray(value)) return value.map(textOf).join(';');
   return typeof value === 'number' || typeof value === 'boolean' ? String(value) : '';
 }
 
 /** A number with a decimal point or comma: undefined if there is none, NaN if it is unreadable. */
-function numberOf(value) {
+export function numberOf(value) {
   if (typeof value === 'number') return value;
   const text = textOf(value).normalize('NFKC').replace(/^'/, '').replace('−', '-');
   if (NO_VALUE.test(text)) return undefined;

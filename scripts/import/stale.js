@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { listInputs } from './inputs.js';
-import { hasBundledFiles, holdsAnything } from './packFolder.js';
+import { holdsAnything, isComplete } from './packFolder.js';
 import { fromRecorded, isWithin, shown } from './paths.js';
 import { readRecord, recordOf, requestOf } from './record.js';
 
@@ -39,6 +39,6 @@ export function planIfStale(out, typed) {
   const rebuild = (why) => ({ request, message: `Rebuilding the pack: ${why}.` });
   if (['paths', 'options', 'files'].some(differs)) return rebuild('its inputs have changed');
   if (differs('code')) return rebuild('the code that builds it has changed');
-  if (!hasBundledFiles(out)) return rebuild('it is incomplete');
+  if (!isComplete(out)) return rebuild('it is incomplete');
   return { message: `The pack in ${shown(out)} is up to date.` };
 }

@@ -43,8 +43,8 @@ function findHeader(head, path) {
       const found = { ...columns, name: columns.name ?? columns.nameKo ?? columns.nameEn };
       const missing = Object.keys(REQUIRED).filter((field) => found[field] === undefined);
       if (missing.length === 0) {
-        const end = lines.slice(0, index + 1).join('').length;
-        return { cells, columns, delimiter, line: index + 1, end, nameColumn: found.name };
+        const start = lines.slice(0, index).join('').length;
+        return { cells, columns, delimiter, line: index + 1, start, nameColumn: found.name };
       }
       if (missing.length < closest.missing.length) closest = { missing, cells };
     }
@@ -74,13 +74,13 @@ export async function readCsv(path, sink) {
   const header = findHeader(await readHead(path), path);
   const { columns, delimiter, nameColumn } = header;
   const width = header.cells.length;
-  let nextLine = header.line + 1;
+  let nextLine = header.line;
   let endsWithLineBreak = true;
   let shortRows = 0;
   let lastRowIsShort = false;
 
-  async function* body() {
-    let toDrop = header.end;
+  async function* withoutTitle() {
+    let toDrop = header.start;
     for await (const text of readText(path, sink.progress)) {
       const rest = text.slice(toDrop);
       toDrop = Math.max(0, toDrop - text.length);
@@ -105,8 +105,9 @@ export async function readCsv(path, sink) {
     lastRowIsShort = cells.length < width;
     if (lastRowIsShort) shortRows += 1;
 
-    const isRepeatedHeader = cells[columns.lat] === header.cells[columns.lat];
-    if (isRepeatedHeader) return;
+    // Tables that were joined end to end repeat their header.
+    const isHeader = cells[columns.lat] === header.cells[columns.lat];
+    if (isHeader) return;
     // One empty cell too many is a closing delimiter. More would shift values between columns.
     const overflows = cells.length > width + 1 || (cells.length > width && !isBlank(cells[width]));
     if (overflows) sink.skip(SKIP.extraCells, line);
@@ -121,7 +122,7 @@ export async function readCsv(path, sink) {
     }
   });
   try {
-    await pipeline(body, parser);
+    await pipeline(withoutTitle, parser);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     if (/QUOTE_NOT_CLOSED|MAX_RECORD_SIZE/.test(error.code)) throw unclosedQuote(nextLine);

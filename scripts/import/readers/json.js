@@ -7,7 +7,7 @@ import { readObject } from './objects.js';
 import { readOverpass } from './overpass.js';
 
 /** A JSON document is parsed whole, which takes several times its size in memory. */
-export const JSON_LIMIT_MB = 200;
+const JSON_LIMIT_MB = 200;
 
 function checkSize(size) {
   if (size <= JSON_LIMIT_MB * 1e6) return;

@@ -2,6 +2,7 @@ import { centreOf } from '../centre.js';
 import { SKIP } from '../errors.js';
 import { fieldsOfObject } from '../fields.js';
 import { hasOsmType, OSM_CREDIT, readTags } from '../osmTags.js';
+import { numberOf } from '../row.js';
 
 const OSM_ID = /^(node|way|relation)\/\d+$/;
 
@@ -12,25 +13,25 @@ export const isObject = (value) =>
 function pointsOf(part) {
   if (isObject(part)) return pointsOf(part.coordinates ?? part.geometries);
   if (!Array.isArray(part) || part.length === 0) return [];
-  return typeof part[0] === 'object' ? part.flatMap(pointsOf) : [{ lng: part[0], lat: part[1] }];
+  if (typeof part[0] === 'object') return part.flatMap(pointsOf);
+  return [{ lng: numberOf(part[0]), lat: numberOf(part[1]) }];
 }
 
+const withLowerCaseKeys = (object) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key.toLowerCase(), value]));
+
+/** A feature's properties are either the fields of a record or OpenStreetMap tags. */
 function readFeature(feature, where, sink) {
   const properties = isObject(feature.properties) ? feature.properties : {};
-  const tags = isObject(properties.tags) ? properties.tags : properties;
-  const id = feature.id ?? properties['@id'] ?? properties.id;
-  const position = centreOf(pointsOf(feature.geometry));
-  const isFromOsm = OSM_ID.test(id) || 'osm_id' in properties;
-  if (isFromOsm) sink.credit(OSM_CREDIT);
+  const tags = withLowerCaseKeys(isObject(properties.tags) ? properties.tags : properties);
+  const record = fieldsOfObject(properties);
+  const id = feature.id ?? record.id;
+  const isTagged = !record.category && (OSM_ID.test(id) || hasOsmType(tags));
+  if (isTagged || OSM_ID.test(id) || tags.osm_id) sink.credit(OSM_CREDIT);
 
-  const own = fieldsOfObject(properties);
-  if (own.category || !(isFromOsm || hasOsmType(tags))) {
-    sink.add({ ...own, id, ...position }, where);
-    return;
-  }
-  const { fields, skip } = readTags(tags);
+  const { fields, skip } = isTagged ? readTags(tags) : {};
   if (skip) sink.skip(skip, where);
-  else sink.add({ ...own, ...fields, id, ...position }, where);
+  else sink.add({ ...record, ...fields, id, ...centreOf(pointsOf(feature.geometry)) }, where);
 }
 
 /**
