@@ -1,15 +1,8 @@
 import { foldText } from '../../utils/searchText.js';
-import delivery from './delivery.json';
-import drinks from './drinks.json';
-import gaming from './gaming.json';
-import shopping from './shopping.json';
-import sleep from './sleep.json';
-import smoking from './smoking.json';
-import snacks from './snacks.json';
-import social from './social.json';
+import { INTENSITIES, URGES } from '../choices.js';
+import { MESSAGES_BY_URGE, poolOf } from './index.js';
 
-const FILES = { snacks, drinks, delivery, shopping, gaming, social, sleep, smoking };
-const MESSAGES = Object.values(FILES).flat();
+const MESSAGES = Object.values(MESSAGES_BY_URGE).flat();
 const FIELDS = ['text', 'alternative'];
 
 const POOL_SIZE = 16;
@@ -80,9 +73,17 @@ function nearCopies(lines, runLength) {
   return pairs;
 }
 
-describe.each(Object.entries(FILES))('%s.json', (urge, messages) => {
+test('every urge and intensity that the screen offers has a pool of its own', () => {
+  for (const urge of URGES) {
+    for (const intensity of INTENSITIES) {
+      expect(poolOf(urge, intensity)).toMatchObject(Array(POOL_SIZE).fill({ urge, intensity }));
+    }
+  }
+});
+
+describe.each(Object.entries(MESSAGES_BY_URGE))('%s.json', (urge, messages) => {
   test(`has ${POOL_SIZE} numbered messages at each intensity`, () => {
-    const expected = ['mild', 'medium', 'spicy'].flatMap((intensity) =>
+    const expected = INTENSITIES.flatMap((intensity) =>
       Array.from({ length: POOL_SIZE }, (_, index) => ({
         id: `${urge}-${intensity}-${String(index + 1).padStart(2, '0')}`,
         urge,

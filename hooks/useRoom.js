@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+import { useTextScale } from '../context/TypeContext';
+import { COLUMN_WIDTH, space } from '../styles/theme';
+
+/** A page's width between its gutters, as it would be if the text were of the default size. */
+export function useRoom() {
+  const { width } = useWindowDimensions();
+  return (Math.min(width, COLUMN_WIDTH) - 2 * space.gutter) / useTextScale();
+}
