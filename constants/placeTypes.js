@@ -328,7 +328,6 @@ export const PLACE_TYPES = [
     id: 'tower',
     label: { en: 'Tower', ko: '타워' },
     categories: ['sight'],
-    within: ['viewpoint'],
     words: 'tower, 타워, タワー',
   },
   {
@@ -349,13 +348,6 @@ export const PLACE_TYPES = [
     categories: ['sight'],
     words: 'bridge, 다리, 대교, 大橋',
     kinds: ['다리 / 대교'],
-  },
-  {
-    id: 'fountain',
-    label: { en: 'Fountain', ko: '분수' },
-    categories: ['sight'],
-    words: 'fountain, 분수',
-    leads: 'fontana, fontaine',
   },
   {
     id: 'street',
@@ -701,15 +693,15 @@ export const PLACE_TYPES = [
     label: { en: 'Clothing', ko: '의류' },
     categories: ['shopping'],
     vague: 'clothes, fashion, boutique, 옷, 옷가게, 패션',
+    clues: '한복',
     leads: '유니클로, 탑텐, 스파오, 에잇세컨즈',
-    kinds: ['기타 의류 소매업', '여성 의류 소매업', '남성 의류 소매업', '유아용 의류 소매업'],
-  },
-  {
-    id: 'hanbok',
-    label: { en: 'Hanbok', ko: '한복' },
-    categories: ['shopping'],
-    within: ['clothes'],
-    words: '한복',
+    kinds: [
+      '기타 의류 소매업',
+      '여성 의류 소매업',
+      '남성 의류 소매업',
+      '유아용 의류 소매업',
+      '한복 소매업',
+    ],
   },
   {
     id: 'shoes',

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { FOODS } from '../constants/foods.js';
 import { openPack } from './pack/openPack.js';
+import { packDirOf } from './pack/packDir.js';
 
 const USAGE = `Usage: node scripts/food-coverage.js [--pack DIR]
 
@@ -18,7 +19,7 @@ async function coverageTable(source) {
 
   const countOf = async ({ lat, lng }, keyword) => {
     const query = { lat, lng, radiusKm: RADIUS_KM, categories: ['restaurant'], keyword };
-    return (await source.search(query)).length;
+    return (await source.area(query)).from(query).total;
   };
   const lines = [
     tableRow(['Food', ...cities.map((city) => city.name.en)]),
@@ -33,9 +34,9 @@ async function coverageTable(source) {
 
 try {
   const { values } = parseArgs({
-    options: { pack: { type: 'string', default: 'assets/pack' }, help: { type: 'boolean' } },
+    options: { pack: { type: 'string' }, help: { type: 'boolean' } },
   });
-  console.log(values.help ? USAGE : await coverageTable(openPack(values.pack)));
+  console.log(values.help ? USAGE : await coverageTable(openPack(packDirOf(values.pack))));
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;

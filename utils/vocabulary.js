@@ -1,34 +1,33 @@
-import { disassemble } from 'es-hangul';
-
 import { FOODS } from '../constants/foods.js';
 import { PLACE_TYPES } from '../constants/placeTypes.js';
+import { completionsOf, INITIALS, syllablesFrom } from './search/hangul.js';
 import { foldText } from './searchText.js';
 import { spellingsOf, squeeze } from './termWords.js';
 
-/** Every food and type of place, by id. */
-export const TERMS = new Map([...FOODS, ...PLACE_TYPES].map((term) => [term.id, term]));
+const TERMS = new Map([...FOODS, ...PLACE_TYPES].map((term) => [term.id, term]));
 
-/** @type {string[]} */
+/** The id of every food and type of place. */
 export const TAGS = [...TERMS.keys()];
 
 const FOOD_IDS = new Set(FOODS.map(({ id }) => id));
 
 // What people add to a food without changing what they want: "Thai food", "라멘 맛집".
-const FILLERS =
-  'food, restaurant, place, shop, cuisine, 집, 맛집, 가게, 식당, 음식, 음식점, 요리, 전문점';
+const FILLERS = spellingsOf(
+  'food, restaurant, place, shop, cuisine, 집, 맛집, 가게, 식당, 음식, 음식점, 요리, 전문점',
+);
 
 // One key press starts too many words to say anything about what is wanted.
-const MIN_KEYS = 2;
+const UNDER_TWO_KEYS = /^[^가-힣]?$/;
 
 /** @returns {{en: string, ko: string} | undefined} */
 export const tagLabel = (id) => TERMS.get(id)?.label;
 
-let index;
+let tagByWord;
 
 // Built on first use, to stay out of the app's start-up.
-function getIndex() {
-  if (index) return index;
-  const tagByWord = new Map();
+function allWords() {
+  if (tagByWord) return tagByWord;
+  tagByWord = new Map();
   const add = (id, ...lists) => {
     for (const word of spellingsOf(...lists).map(squeeze)) {
       if (!tagByWord.has(word)) tagByWord.set(word, id);
@@ -36,12 +35,7 @@ function getIndex() {
   };
   TERMS.forEach(({ id, words, vague }) => add(id, words, vague));
   TERMS.forEach(({ id, label }) => add(id, label.en, label.ko));
-  index = {
-    tagByWord,
-    typed: [...tagByWord].map(([word, id]) => ({ keys: disassemble(word), id })),
-    fillers: spellingsOf(FILLERS).map(disassemble),
-  };
-  return index;
+  return tagByWord;
 }
 
 /**
@@ -50,22 +44,35 @@ function getIndex() {
  * @param {string} folded
  * @returns {string | undefined}
  */
-export const tagOfWord = (folded) => getIndex().tagByWord.get(squeeze(folded));
+export const tagOfWord = (folded) => allWords().get(squeeze(folded));
 
 /** @param {string | undefined} id */
 export const isFoodTag = (id) => FOOD_IDS.has(id);
 
-// Compares key presses, since on the way to 라멘 the field holds 라, 람 and 라메.
-function tagsWhileTyping(folded) {
-  const { typed, fillers } = getIndex();
-  const pressed = disassemble(squeeze(folded));
-  if (pressed.length < MIN_KEYS) return [];
-  const fillerFollows = ({ keys, id }) =>
-    pressed.startsWith(keys) &&
-    isFoodTag(id) &&
-    fillers.some((filler) => filler.startsWith(pressed.slice(keys.length)));
-  const matches = typed.filter((word) => word.keys.startsWith(pressed) || fillerFollows(word));
-  return [...new Set(matches.map(({ id }) => id))];
+/** A test of whether typing on could reach a word. On the way to 라멘 a field holds 라, 람 and 라메. */
+function leadsTo(typed) {
+  const [stem, last] = [typed.slice(0, -1), typed.slice(-1)];
+  const endings = INITIALS.includes(last) ? [[syllablesFrom(last)]] : completionsOf(last);
+  const fits = (word) => (range, offset) => {
+    const letter = word[stem.length + offset];
+    return letter >= range.first && letter <= range.last;
+  };
+  return (word) =>
+    word.startsWith(stem) &&
+    (word.startsWith(typed) || endings.some((ranges) => ranges.every(fits(word))));
+}
+
+function tagsWhileTyping(typed) {
+  if (UNDER_TWO_KEYS.test(typed)) return [];
+  const canReach = leadsTo(typed);
+  const tags = new Set();
+  allWords().forEach((id, word) => {
+    if (typed.length > 1 && word[0] !== typed[0]) return;
+    if (canReach(word) || (isFoodTag(id) && FILLERS.some((filler) => canReach(word + filler)))) {
+      tags.add(id);
+    }
+  });
+  return [...tags];
 }
 
 /**
@@ -78,5 +85,5 @@ function tagsWhileTyping(folded) {
 export function readKeyword(text) {
   const folded = foldText(text);
   const tag = tagOfWord(folded);
-  return { tags: tag ? [tag] : tagsWhileTyping(folded), isFood: isFoodTag(tag) };
+  return { tags: tag ? [tag] : tagsWhileTyping(squeeze(folded)), isFood: isFoodTag(tag) };
 }

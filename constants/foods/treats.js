@@ -15,7 +15,7 @@ export const TREATS = [
       빽다방, 할리스, 엔제리너스, 탐앤탐스, 파스쿠찌, 폴바셋, 로스터스, 로스터리, 로스터즈, 더벤티,
       スターバックス, ドトール, タリーズ, エクセルシオール, ルノアール, 喫茶, 星巴克,
       twosome place, gloria jeans, mccafe, doutor, segafredo, 카페베네, 매머드, サンマルクカフェ,
-      coffeebar`,
+      coffeebar, 카페인중독`,
     chains: 'costa',
   },
   {
@@ -110,7 +110,7 @@ export const TREATS = [
     emoji: '🍧',
     within: ['dessert'],
     words: 'shaved ice, shave ice, bingsu, bingsoo, 빙수, 팥빙수, かき氷, 剉冰',
-    clues: '설빙',
+    clues: '설빙, sulbing',
     unless: '웰빙수',
   },
   {
