@@ -1,4 +1,5 @@
-import { buildPack } from '../scripts/pack/buildPack.js';
+import { encodeTile } from '../scripts/pack/encodeTile.js';
+import { layOutPack } from '../scripts/pack/layOut.js';
 import { createMerger } from '../scripts/pack/merge.js';
 import { createPlacesSource } from '../services/places/placesSource.js';
 
@@ -10,8 +11,8 @@ import { createPlacesSource } from '../services/places/placesSource.js';
 export function packInMemory(rows, about = {}) {
   const merger = createMerger();
   rows.forEach(merger.add);
-  const { manifest, tiles } = buildPack(merger.finish(), about);
-  const files = new Map(tiles);
+  const { groups, manifest, list } = layOutPack(merger.finish(), about);
+  const files = new Map(groups.map(encodeTile).map((tile) => [list(tile), tile.bytes]));
   return { manifest, files, readTile: async (name) => files.get(name) };
 }
 

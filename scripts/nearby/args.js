@@ -3,7 +3,7 @@ import { CATEGORIES } from '../../constants/categories.js';
 import { isPoint } from '../../utils/geo.js';
 import { clampRadius, DEFAULT_RADIUS_KM } from '../../utils/radius.js';
 import { SORTS } from '../../utils/ranking.js';
-import { DEFAULT_PACK_DIR, resolveTyped } from '../import/paths.js';
+import { packDirOf } from '../pack/packDir.js';
 
 export const USAGE = `Runs the app's own search over a pack.
 
@@ -71,7 +71,7 @@ export function readArguments(args) {
   return {
     query: { ...centre, radiusKm, categories: categoriesOf(values.categories), keyword, sort },
     limit: Number(limit ?? Infinity),
-    pack: pack ? resolveTyped(pack) : DEFAULT_PACK_DIR,
+    pack: packDirOf(pack),
     json,
   };
 }

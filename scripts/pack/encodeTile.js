@@ -28,7 +28,10 @@ function listColumns(name, values, lengths) {
     if (row % BLOCK_ROWS === 0) starts.push(end);
     end += length;
   });
+  const counts = new Uint32Array(values.reduce((most, value) => Math.max(most, value + 1), 0));
+  for (const value of values) counts[value]++;
   return {
+    [`${name}Counts`]: narrowest(counts),
     [`${name}Values`]: values,
     [`${name}Lengths`]: narrowest(lengths),
     [`${name}Starts`]: narrowest([...starts, end]),
@@ -90,7 +93,8 @@ function describe(place) {
   const { tags, label } = classifyPlace({ names: namesOf(place), category, kind, cuisine });
   // A food's word finds only that food's tag, and a name as shown must find its place.
   const readsAs = romanised && tagOfWord(foldText(romanised));
-  const allTags = new Set([label, ...tags, isFoodTag(readsAs) && readsAs].filter(Boolean));
+  const finer = tags.filter((tag) => tag !== category);
+  const allTags = new Set([label, ...finer, isFoodTag(readsAs) && readsAs].filter(Boolean));
   return {
     category,
     keys,

@@ -1,8 +1,18 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { CATEGORIES } from '../../constants/categories.js';
-import { buildPack } from './buildPack.js';
+import { encodeTile } from './encodeTile.js';
+import { layOutPack } from './layOut.js';
 import { createMerger } from './merge.js';
+
+/** Below this, starting threads takes longer than the work. */
+const FEWEST_TILES_FOR_THREADS = 8;
+
+async function encodeAll(groups) {
+  if (groups.length < FEWEST_TILES_FOR_THREADS) return groups.map(encodeTile);
+  const { encodeInParallel } = await import('./encodePool.js');
+  return encodeInParallel(groups);
+}
 
 /** Metro finds assets through literal `require` calls; each runs only when its tile is wanted. */
 const moduleOf = (manifest) =>
@@ -41,10 +51,10 @@ export function createPacker() {
       // Its index is as large as the places themselves, and is of no more use.
       merger = null;
 
-      const { manifest, tileCount, tiles } = buildPack(places, { sources, cities });
-      for (const [name, bytes] of tiles) {
-        await writeFile(join(dir, `${name}.tile`), bytes);
-        onProgress?.(`tile ${manifest.tiles.length} of ${tileCount}`);
+      const { groups, manifest, list } = layOutPack(places, { sources, cities });
+      for await (const tile of await encodeAll(groups)) {
+        await writeFile(join(dir, `${list(tile)}.tile`), tile.bytes);
+        onProgress?.(`tile ${manifest.tiles.length} of ${groups.length}`);
       }
       await writeFile(join(dir, 'manifest.json'), JSON.stringify(manifest));
       await writeFile(join(dir, 'index.js'), moduleOf(manifest));
@@ -56,7 +66,7 @@ export function createPacker() {
         places: places.length,
         merged: rowCount - places.length,
         byCategory,
-        tiles: tileCount,
+        tiles: groups.length,
         bytes: manifest.tiles.reduce((sum, tile) => sum + tile.bytes, 0),
       };
     },

@@ -8,8 +8,20 @@ const HANGUL = new RegExp(`[가-힣${INITIALS}]`);
 const NOT_INITIALS = new RegExp(`[^${INITIALS} ]+`, 'g');
 const INITIAL = new RegExp(`[${INITIALS}]`, 'g');
 
-const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
-const oneLine = (name = '') => name.replace(/\s+/g, ' ').trim();
+const oneLine = (name) => (name ? name.replace(/\s{2,}|[^\S ]/g, ' ').trim() : '');
+
+// Working out a pronunciation is the slowest step of a build, and chains repeat their words.
+const readings = new Map();
+const MOST_READINGS = 200_000;
+
+function readingOf(word) {
+  if (!readings.has(word)) {
+    if (readings.size === MOST_READINGS) readings.clear();
+    const reading = romanize(word);
+    readings.set(word, reading[0].toUpperCase() + reading.slice(1));
+  }
+  return readings.get(word);
+}
 
 /** The name with its Hangul in the Revised Romanization, as pronounced; empty if it has none. */
 export function romanisedOf(name) {
@@ -17,7 +29,7 @@ export function romanisedOf(name) {
   const romanised = composed.replace(SYLLABLES, (word, at) => {
     const before = /[A-Za-z]/.test(composed[at - 1] ?? '') ? ' ' : '';
     const after = /[A-Za-z]/.test(composed[at + word.length] ?? '') ? ' ' : '';
-    return before + capitalised(romanize(word)) + after;
+    return before + readingOf(word) + after;
   });
   return romanised === composed ? '' : romanised;
 }
@@ -39,12 +51,12 @@ function lines(texts) {
 export function rowText(place) {
   const [name, nameEn, nameKo] = [place.name, place.nameEn, place.nameKo].map(oneLine);
   const names = namesOf(place).map(oneLine);
-  const readings = names.map(romanisedOf);
-  const romanised = nameEn ? '' : readings[0];
+  const spoken = names.map(romanisedOf);
+  const romanised = nameEn ? '' : spoken[0];
 
   const slots = [name, romanised, nameEn, nameKo];
   const slotKeys = slots.map((text) => text && keyOf(text));
-  const unshown = [...names, ...readings].filter((text) => text && !slots.includes(text));
+  const unshown = [...names, ...spoken].filter((text) => text && !slots.includes(text));
   const keys = [
     ...slotKeys,
     ...new Set(unshown.map(keyOf).filter((key) => !slotKeys.includes(key))),

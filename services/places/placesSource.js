@@ -28,7 +28,7 @@ import { createTileStore } from './tileStore.js';
  */
 
 /** Tiles number their categories and tags by the pack's own lists, never by the app's. */
-function legendOf({ categories, tags }) {
+export function legendOf({ categories, tags }) {
   const known = new Set(TAGS);
   return {
     categories,
@@ -58,8 +58,9 @@ export function createPlacesSource({ manifest, readTile, budgetBytes }) {
     const centre = { lat: query.lat, lng: query.lng };
     if (!isPoint(centre)) throw new RangeError('A search needs a latitude and a longitude.');
     const radiusKm = clampRadius(query.radiusKm);
-    const rowsOf = compileFilter(query, legend);
-    const tiles = await Promise.all(tilesIn(Area.reach(centre, radiusKm)).map(loadTile));
+    const reach = Area.reach(centre, radiusKm);
+    const rowsOf = compileFilter(query, legend, reach);
+    const tiles = await Promise.all(tilesIn(reach).map(loadTile));
     const candidates = tiles.map((tile) => ({ tile, masks: rowsOf(tile) }));
     return new Area(centre, radiusKm, candidates, new Date().toISOString());
   }

@@ -1,7 +1,7 @@
 import { completionsOf, INITIALS, syllablesFrom } from './hangul.js';
 import { codeOfInitial, foldForSearch } from './keys.js';
 import { addRows } from './masks.js';
-import { compilePattern } from './pattern.js';
+import { probesOf } from './probes.js';
 
 /**
  * @typedef {import('./masks.js').Masks} Masks
@@ -14,7 +14,7 @@ const UNSPACED =
   /[\p{Script=Hangul}\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー\p{Script=Thai}]/u;
 const ONLY_INITIALS = new RegExp(`^[${INITIALS} ]+$`);
 // Twelve-key Korean keyboards show these dots while a vowel is being drawn.
-const VOWEL_STROKES = /(?:^|[^ㆍᆢᆞ])([ㆍᆢᆞ]+)$/;
+const VOWEL_STROKES = /[ㆍᆢᆞ]{1,2}$/;
 
 const exactly = (char) => ({ first: char, last: char });
 
@@ -42,13 +42,20 @@ function rulesOf(phrase) {
   return { start: /\d/.test(first) ? 'number' : 'word', syllabic: false };
 }
 
-/** @returns {Finder} */
-function finderOf(column, patterns) {
+/**
+ * @param {'keys'|'initials'|'shown'} name
+ * @param {import('./probes.js').Probe[]} probes Each tile uses the one that is rarest in it.
+ * @returns {Finder}
+ */
+function finderOf(name, probes) {
   return (tile, within) => {
+    const column = tile[name];
+    const hits = probes.map((probe) =>
+      probe.anchors.reduce((sum, anchor) => sum + (column.counts[anchor] ?? 0), 0),
+    );
+    const { anchors, accept } = probes[hits.indexOf(Math.min(...hits))];
     const found = tile.noRows();
-    for (const { anchors, accept } of patterns) {
-      for (const anchor of anchors) tile[column].findRows(anchor, accept, within, found);
-    }
+    for (const anchor of anchors) column.findRows(anchor, accept, within, found);
     return found;
   };
 }
@@ -58,21 +65,15 @@ function findPhrase(phrase, isBeingTyped) {
   const rules = rulesOf(phrase);
   if (ONLY_INITIALS.test(phrase)) {
     const codes = lettersOf(phrase, (initial) => exactly(codeOfInitial(initial)));
-    return finderOf('initials', [compilePattern(codes, rules)]);
+    return finderOf('initials', probesOf(codes, [], rules));
   }
 
   const letters = lettersOf(phrase, letterOf);
-  const { afterSpace } = letters[letters.length - 1];
-  const endings = isBeingTyped ? completionsOf(phrase[phrase.length - 1]) : [];
-  const readings = endings.map(([first, ...rest]) => [
-    ...letters.slice(0, -1),
-    { ...first, afterSpace },
-    ...rest,
-  ]);
-  const patterns = (readings.length > 0 ? readings : [letters]).map((reading) =>
-    compilePattern(reading, rules),
-  );
-  return finderOf('keys', patterns);
+  const completions = isBeingTyped ? completionsOf(phrase[phrase.length - 1]) : [];
+  if (completions.length === 0) return finderOf('keys', probesOf(letters, [], rules));
+  const { afterSpace } = letters.pop();
+  const endings = completions.map(([first, ...rest]) => [{ ...first, afterSpace }, ...rest]);
+  return finderOf('keys', probesOf(letters, endings, rules));
 }
 
 /**
@@ -93,8 +94,7 @@ function findSymbols(symbols) {
  * @returns {Finder}
  */
 export function findText(keyword) {
-  const strokes = VOWEL_STROKES.exec(keyword)?.[1] ?? '';
-  const phrase = foldForSearch(keyword.slice(0, keyword.length - strokes.length));
+  const phrase = foldForSearch(keyword.replace(VOWEL_STROKES, '')) || foldForSearch(keyword);
   if (phrase === '') return findSymbols(keyword.trim().replace(/\s+/g, ' '));
 
   const isBeingTyped = !/\s$/.test(keyword);

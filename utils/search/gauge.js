@@ -2,7 +2,7 @@ import { distanceM, EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../geo.js';
 import { lowestBit } from './masks.js';
 import { BLOCK_ROWS } from './tileFormat.js';
 
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 /** Covers rounding, and the difference between a chord and its arc at these distances. */
 const SLACK = 1e-5;
 
@@ -85,7 +85,7 @@ export class Circle {
           if (dy * dy + dx * dx * mostWidthSq <= insideSq) continue;
           if (
             dy * dy + dx * dx * leastWidthSq > outsideSq ||
-            distanceM(centre, tile.pointOf(row)) > radiusM
+            distanceM(centre, { lat: tile.latOf(row), lng: tile.lngOf(row) }) > radiusM
           ) {
             inside ^= 1 << bit;
           }

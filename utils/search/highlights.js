@@ -1,4 +1,4 @@
-import { plot } from './spread.js';
+import { plotter } from './spread.js';
 
 const OUTINGS = ['sight', 'museum', 'park'];
 const TURNS = [...OUTINGS, 'restaurant', 'shopping', 'cafe'];
@@ -11,7 +11,7 @@ function* inTurn(matches, categories, poolSize) {
     matches
       .where((tile, block) => tile.flags[category]?.[block])
       .sample(poolSize)
-      .map((hit) => plot(matches.circle, hit)),
+      .map(plotter(matches.circle)),
   );
   while ((pools = pools.filter((pool) => pool.length > 0)).length > 0) yield* pools;
 }

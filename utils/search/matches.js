@@ -1,4 +1,3 @@
-import { distanceM } from '../geo.js';
 import { countBits, lowestBit } from './masks.js';
 import { BLOCK_ROWS } from './tileFormat.js';
 
@@ -6,9 +5,18 @@ import { BLOCK_ROWS } from './tileFormat.js';
  * @typedef {import('./tile.js').Tile} Tile
  * @typedef {{ tile: Tile, block: number, mask: number, count: number, nearestM: number }} Group
  *   The matches in one block: at least one, and none nearer than `nearestM`.
- * @typedef {{ tile: Tile, row: number, lat: number, lng: number, distanceM: number }} Hit
- *   One match, measured but not yet decoded.
+ * @typedef {{ tile: Tile, row: number, lat: number, lng: number }} Hit One match, not yet decoded.
  */
+
+/**
+ * The lowest row of `mask`, in a group's block.
+ * @param {Group} group
+ * @returns {Hit}
+ */
+export function hitOf({ tile, block }, mask) {
+  const row = block * BLOCK_ROWS + lowestBit(mask);
+  return { tile, row, lat: tile.latOf(row), lng: tile.lngOf(row) };
+}
 
 /**
  * The exact set of matches around a fix, held block by block. Whatever the screen asks of it costs
@@ -69,18 +77,6 @@ export class Matches {
   }
 
   /**
-   * The lowest row of `mask`.
-   * @param {Group} group
-   * @returns {Hit}
-   */
-  hitOf({ tile, block }, mask) {
-    const row = block * BLOCK_ROWS + lowestBit(mask);
-    const point = tile.pointOf(row);
-    const { lat, lng } = point;
-    return { tile, row, lat, lng, distanceM: distanceM(this.circle.centre, point) };
-  }
-
-  /**
    * @param {number[]} positions Ascending, each below `total`.
    * @returns {Hit[]} The matches at those positions, counting through the blocks.
    */
@@ -91,7 +87,7 @@ export class Matches {
       while (passed + this.groups[index].count <= position) passed += this.groups[index++].count;
       let { mask } = this.groups[index];
       for (let skipped = passed; skipped < position; skipped++) mask &= mask - 1;
-      return this.hitOf(this.groups[index], mask);
+      return hitOf(this.groups[index], mask);
     });
   }
 

@@ -1,4 +1,6 @@
+import { distanceM } from '../geo.js';
 import { suggestedScore } from '../ranking.js';
+import { hitOf } from './matches.js';
 
 /** Blocks are queued by their best possible score, rounded up to this many steps a point. */
 const STEPS_PER_POINT = 10_000;
@@ -49,7 +51,8 @@ export class Ordering {
     const group = matches.groups[queue[this.unopened - 1] - this.bound() * queue.length];
     this.unopened--;
     for (let rest = group.mask; rest !== 0; rest &= rest - 1) {
-      const hit = matches.hitOf(group, rest);
+      const hit = hitOf(group, rest);
+      hit.distanceM = distanceM(matches.circle.centre, hit);
       if (this.usesRatings) group.tile.addRating(hit.row, hit);
       hit.score = suggestedScore(hit);
       waiting.push(hit);

@@ -1,3 +1,4 @@
+import { distanceM } from '../geo.js';
 import { serialOf } from './tile.js';
 import { BLOCK_ROWS } from './tileFormat.js';
 
@@ -23,7 +24,8 @@ export function pick(matches, random, excludedIds) {
 
   const length = 1 + Math.floor(random() * MOST_DRAWS);
   const draws = Array.from({ length }, () => Math.floor(random() * left.total));
+  const away = (hit) => distanceM(matches.circle.centre, hit);
   return left
     .hitsAt(draws.sort((a, b) => a - b))
-    .reduce((nearest, hit) => (hit.distanceM < nearest.distanceM ? hit : nearest));
+    .reduce((nearest, hit) => (away(hit) < away(nearest) ? hit : nearest));
 }

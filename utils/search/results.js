@@ -1,3 +1,4 @@
+import { distanceM } from '../geo.js';
 import { highlights } from './highlights.js';
 import { Ordering } from './ordering.js';
 import { pick } from './pick.js';
@@ -21,7 +22,8 @@ export class Results {
     );
     this.matches = matches;
     this.sort = sort;
-    this.toPlace = ({ tile, row, distanceM }) => tile.placeOf(row, distanceM, fetchedAt);
+    this.toPlace = (hit) =>
+      hit.tile.placeOf(hit.row, distanceM(matches.circle.centre, hit), fetchedAt);
     this.ordering = null;
     this.listed = [];
   }

@@ -12,6 +12,8 @@ export class RowLists {
     this.lengths = columns[`${name}Lengths`];
     /** Where each block begins in `values`, and then where the last one ends. */
     this.starts = columns[`${name}Starts`];
+    /** How often each value occurs. It stops after the highest that does. */
+    this.counts = columns[`${name}Counts`];
   }
 
   startOf(row) {
@@ -35,6 +37,7 @@ export class RowLists {
    * @param {import('./masks.js').Masks} found
    */
   findRows(value, accept, within, found) {
+    if (!this.counts[value]) return;
     const { values, lengths, starts } = this;
     let hit = values.indexOf(value);
     for (let block = 0; hit !== -1; block++) {

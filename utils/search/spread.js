@@ -1,27 +1,34 @@
-import { bearingDeg, EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../geo.js';
-import { evenSteps } from './matches.js';
+import { RADIANS_PER_DEGREE } from '../geo.js';
+import { METRES_PER_DEGREE } from './gauge.js';
+import { evenSteps, hitOf } from './matches.js';
 
 /** How many matches are looked at for each one that is wanted. */
-const SAMPLES_PER_PICK = 4;
+const SAMPLES_PER_PICK = 3;
 const FINEST_ZOOM = 4;
 
+const withinRim = (offset) => (offset > 1 ? 1 : offset < -1 ? -1 : offset);
+
 /**
- * Where a match lies as seen from above the fix, with the radius as the unit.
+ * Lays matches on a flat map with the fix in the middle and the radius as the unit. It is rough
+ * near a pole, and serves only to choose among places, never to position them.
  * @param {import('./gauge.js').Circle} circle
- * @param {import('./matches.js').Hit} hit
  */
-export function plot({ centre, radiusM }, hit) {
-  const angle = bearingDeg(centre, hit) * RADIANS_PER_DEGREE;
-  const reach = hit.distanceM / radiusM;
-  return { hit, x: reach * Math.sin(angle), y: reach * Math.cos(angle) };
+export function plotter({ centre, radiusM }) {
+  const perLat = METRES_PER_DEGREE / radiusM;
+  const perLng = perLat * Math.cos(centre.lat * RADIANS_PER_DEGREE);
+  return (hit) => ({
+    hit,
+    x: withinRim((((hit.lng - centre.lng + 540) % 360) - 180) * perLng),
+    y: withinRim((hit.lat - centre.lat) * perLat),
+  });
 }
 
 /**
- * A sample follows the crowd, and would miss a lone place on the outskirts. Those lie in blocks
- * wider than a cell, so such blocks give every row that is in a cell of its own.
+ * A sample follows the crowd, and would miss a lone place on the outskirts. Such places lie in
+ * blocks wider than a cell, so those blocks give all their rows.
  */
 function outskirts(matches, cellM) {
-  const cellDeg = cellM / (EARTH_RADIUS_M * RADIANS_PER_DEGREE);
+  const cellDeg = cellM / METRES_PER_DEGREE;
   const narrowing = Math.cos(matches.circle.centre.lat * RADIANS_PER_DEGREE);
   const hits = [];
   for (const group of matches.groups) {
@@ -29,13 +36,13 @@ function outskirts(matches, cellM) {
     const at = group.block * 4;
     const side = Math.max(boxes[at + 1] - boxes[at], (boxes[at + 3] - boxes[at + 2]) * narrowing);
     if (side <= cellDeg * frame.scale) continue;
-    for (let rest = group.mask; rest !== 0; rest &= rest - 1) hits.push(matches.hitOf(group, rest));
+    for (let rest = group.mask; rest !== 0; rest &= rest - 1) hits.push(hitOf(group, rest));
   }
   return hits;
 }
 
 /**
- * At most `max` matches that picture them all. Every occupied cell of a coarse grid gets one;
+ * At most `max` matches that picture them all. The occupied cells of a coarse grid get one each;
  * finer grids then spend what is left where places crowd.
  * @param {import('./matches.js').Matches} matches
  * @returns {import('./matches.js').Hit[]}
@@ -48,7 +55,7 @@ export function spread(matches, max) {
   const points = [
     ...matches.sample(max * SAMPLES_PER_PICK),
     ...outskirts(matches, (2 * circle.radiusM) / side),
-  ].map((hit) => plot(circle, hit));
+  ].map(plotter(circle));
 
   const chosen = [];
   for (let cells = side; cells <= side * FINEST_ZOOM && chosen.length < max; cells *= 2) {

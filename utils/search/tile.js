@@ -85,9 +85,12 @@ export class Tile {
     return this.unions.get(key);
   }
 
-  pointOf(row) {
-    const { scale, south, west } = this.frame;
-    return { lat: (south + this.ys[row]) / scale, lng: (west + this.xs[row]) / scale };
+  latOf(row) {
+    return (this.frame.south + this.ys[row]) / this.frame.scale;
+  }
+
+  lngOf(row) {
+    return (this.frame.west + this.xs[row]) / this.frame.scale;
   }
 
   /** Gives `target` the row's `rating` and `ratingCount`, where it has them. */
@@ -110,14 +113,13 @@ export class Tile {
         : NO_NAMES;
     let category = 0;
     while (!hasRow(flags[legend.categories[category]], row)) category++;
-    const { lat, lng } = this.pointOf(row);
 
     const place = {
       id: `p${this.firstSerial + row}`,
       name: '',
       category: legend.categories[category],
-      lat,
-      lng,
+      lat: this.latOf(row),
+      lng: this.lngOf(row),
       distanceM,
       source: 'fallback',
       fetchedAt,

@@ -17,7 +17,7 @@ const MAGIC = 0x5450464e; // "NFPT"
 const ALIGNMENT = Float64Array.BYTES_PER_ELEMENT;
 const ARRAY_TYPES = [Uint8Array, Uint16Array, Uint32Array, Int32Array, Float64Array];
 
-const lists = (name) => [`${name}Values`, `${name}Lengths`, `${name}Starts`];
+const lists = (name) => [`${name}Values`, `${name}Lengths`, `${name}Starts`, `${name}Counts`];
 const COLUMNS = [
   ...['frame', 'ys', 'xs', 'boxes', 'flags', 'ratings', 'ratingCounts', 'bestScores'],
   ...['tags', 'keys', 'shown', 'initials'].flatMap(lists),

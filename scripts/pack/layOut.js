@@ -5,7 +5,6 @@ import { Circle } from '../../utils/search/gauge.js';
 import { checksumOf, FORMAT_VERSION, TILE_ROWS } from '../../utils/search/tileFormat.js';
 import { indexTiles } from '../../utils/search/tileIndex.js';
 import { TAGS } from '../../utils/vocabulary.js';
-import { encodeTile } from './encodeTile.js';
 import { boxOf, partition } from './partition.js';
 
 /** The cities in which the widest search finds something. */
@@ -20,13 +19,12 @@ function coveredCities(cities, groups) {
 }
 
 /**
- * Lays out a pack. Its tiles are encoded one at a time, as `tiles` is read, and the manifest is
- * complete after the last.
+ * Cuts places into groups, one for each tile. The manifest is complete once each group has been
+ * encoded and passed to `list`, in order.
  * @param {import('./merge.js').MergedPlace[]} places
  * @param {{ sources?: object[], cities?: import('../../utils/geo.js').Point[] }} about
- * @returns {{ manifest: object, tileCount: number, tiles: Iterable<[string, Uint8Array]> }}
  */
-export function buildPack(places, { sources = [], cities = [] }) {
+export function layOutPack(places, { sources = [], cities = [] }) {
   const groups = partition(places, TILE_ROWS);
   const manifest = {
     format: FORMAT_VERSION,
@@ -38,13 +36,11 @@ export function buildPack(places, { sources = [], cities = [] }) {
     tiles: [],
   };
 
-  function* encodeTiles() {
-    for (const [index, group] of groups.entries()) {
-      const { bytes, box } = encodeTile(group);
-      const name = `t${index}`;
-      manifest.tiles.push({ name, box, bytes: bytes.length, checksum: checksumOf(bytes) });
-      yield [name, bytes];
-    }
+  /** @returns {string} The tile's name. */
+  function list({ bytes, box }) {
+    const name = `t${manifest.tiles.length}`;
+    manifest.tiles.push({ name, box, bytes: bytes.length, checksum: checksumOf(bytes) });
+    return name;
   }
-  return { manifest, tileCount: groups.length, tiles: encodeTiles() };
+  return { groups, manifest, list };
 }
