@@ -67,10 +67,10 @@ export const CUISINES = [
     label: { en: 'French', ko: '프랑스 음식' },
     emoji: '🥖',
     within: ['western'],
-    words: 'french, 프렌치, 프랑스요리, フレンチ, フランス料理',
-    vague: '프랑스',
+    words: 'french, 프랑스요리, フレンチ, フランス料理',
+    vague: '프랑스, 프렌치',
     unless: `french fries, french fry, french toast, french tacos, french press, french roast,
-      frenchs, 프렌치토스트, 프렌치프라이, フレンチトースト`,
+      frenchs, フレンチトースト`,
   },
   {
     id: 'spanish',
@@ -86,7 +86,8 @@ export const CUISINES = [
     label: { en: 'Greek', ko: '그리스 음식' },
     emoji: '🫒',
     within: ['mediterranean'],
-    words: 'greek, grec, griechisch, 그리스, ギリシャ料理',
+    words: 'greek, grec, griechisch, ギリシャ料理',
+    vague: '그리스',
     clues: 'souvlaki',
   },
   {

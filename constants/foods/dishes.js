@@ -232,6 +232,7 @@ export const DISHES = [
     words: `fish and chips, fish chips, fish n chips, fish and chip, fish chip, chippy, 피시앤칩스,
       피쉬앤칩스, フィッシュアンドチップス`,
     clues: 'chip shop, fish bar, chipper',
+    unless: 'fishbar',
   },
   {
     id: 'hot_dog',

@@ -40,6 +40,7 @@ export const TREATS = [
     id: 'juice',
     label: { en: 'Juice', ko: '주스' },
     emoji: '🧃',
+    broad: true,
     words: 'juice, smoothie, 주스, 쥬스, 스무디, ジュース, スムージー, 果汁',
     clues: 'jamba, juicery, 쥬씨',
     unless: '제주스, 공주스, 전주스, 경주스, 광주스, 청주스, 원주스, 우주스',
