@@ -124,7 +124,7 @@ export class Tile {
       source: 'fallback',
       fetchedAt,
     };
-    for (let slot = 0; slot < NAME_SLOTS.length && slot < keys.length - 1; slot++) {
+    for (let slot = 0; slot < NAME_SLOTS.length; slot++) {
       const name = shown[slot] || keys[slot];
       if (name) place[NAME_SLOTS[slot]] = name;
     }
