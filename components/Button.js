@@ -10,8 +10,16 @@ import Tappable from './Tappable';
  * @param {string} props.title
  * @param {import('react').ComponentType} [props.icon]
  * @param {'primary'|'secondary'|'quiet'} [props.kind] One primary button a screen.
+ * @param {string} [props.variant] The title's, as for `AppText`.
  */
-export default function Button({ title, icon: Icon, kind = 'primary', style, ...rest }) {
+export default function Button({
+  title,
+  icon: Icon,
+  kind = 'primary',
+  variant = 'button',
+  style,
+  ...rest
+}) {
   const color = kind === 'quiet' ? colors.textAccent : colors.text;
   return (
     <Tappable
@@ -28,7 +36,7 @@ export default function Button({ title, icon: Icon, kind = 'primary', style, ...
         />
       )}
       {Icon && <Icon size={18} color={color} style={styles.icon} />}
-      <AppText variant="button" color={color} centered style={styles.title}>
+      <AppText variant={variant} color={color} centered style={styles.title}>
         {title}
       </AppText>
     </Tappable>

@@ -2,7 +2,6 @@ export const LANGUAGES = ['en', 'ko'];
 export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES];
 export const UNITS = ['km', 'mi'];
 export const MAPS_APPS = ['default', 'google', 'naver'];
-export const SORTS = ['distance', 'suggested'];
 
 export const URGES = [
   'snacks',

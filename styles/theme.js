@@ -65,6 +65,9 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20 };
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
 
+/** From this text scale up, side-by-side layouts stack. */
+export const LARGE_TEXT = 1.4;
+
 /** On wider screens the app is a centred column of this width. */
 export const COLUMN_WIDTH = 520;
 

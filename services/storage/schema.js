@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { CATEGORIES } from '../../constants/categories';
-import { DAILY_LIMITS, LANGUAGE_SETTINGS, MAPS_APPS, SORTS, UNITS } from '../../constants/choices';
+import { DAILY_LIMITS, LANGUAGE_SETTINGS, MAPS_APPS, UNITS } from '../../constants/choices';
 import { clampRadius, DEFAULT_RADIUS_KM } from '../../utils/radius';
+import { SORTS } from '../../utils/ranking';
 import { count, localDay } from './fields';
 import { HOBBY_RECORDS } from './hobbyRecords';
 import { IMPULSE_RECORDS } from './impulseRecords';

@@ -1,0 +1,24 @@
+import { disassemble, getChoseong } from 'es-hangul';
+import { foldText } from './searchText.js';
+import { squeeze } from './termWords.js';
+
+/**
+ * The cities whose name or country, in either language, has a word that starts with the text.
+ * Korean matches key by key, and by initial consonants.
+ * @template {{ name: { en: string, ko: string }, country: { en: string, ko: string } }} City
+ * @param {City[]} cities
+ * @returns {City[]}
+ */
+export function findCities(cities, text) {
+  if (text.trim() === '') return cities;
+  const keys = disassemble(squeeze(foldText(text)));
+  if (keys === '') return [];
+  const matches = (label) =>
+    foldText(label)
+      .split(' ')
+      .map((_, start, words) => words.slice(start).join(''))
+      .some((tail) => disassemble(tail).startsWith(keys) || getChoseong(tail).startsWith(keys));
+  return cities.filter(({ name, country }) =>
+    [name.en, name.ko, country.en, country.ko].some(matches),
+  );
+}
