@@ -28,6 +28,7 @@ jest.mock('react-native-maps', () => ({
 }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-constants', () => ({ expoConfig: require('../app.config').default }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageCode: mockDevice.languageCode }],

@@ -19,3 +19,15 @@ export const settings = (changes) => ({
   cityId: null,
   ...changes,
 });
+
+/** The purchase record of someone who has bought Coffee. */
+export const SUPPORTER = {
+  entitlement: {
+    isSupporter: true,
+    productId: 'coffee',
+    transactionId: 'test',
+    purchasedAt: '2027-01-01T00:00:00.000Z',
+    source: 'purchase',
+  },
+  isPending: false,
+};

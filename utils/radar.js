@@ -24,7 +24,7 @@ export function dotAt(dots, x, y, tolerance) {
   return dots.filter((dot) => gap(dot) <= tolerance).sort((a, b) => gap(a) - gap(b))[0];
 }
 
-/** Two to four rings at round distances, in km. The last is the radius itself. */
+/** Two or three rings at round distances, in km. The last is the radius itself. */
 export function ringsWithin(radiusKm) {
   const step = [0.5, 1, 2, 3].find((each) => radiusKm / each <= 3.5);
   const inner = [1, 2, 3].map((ring) => ring * step).filter((km) => km <= radiusKm - step * 0.6);
