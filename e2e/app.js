@@ -81,7 +81,12 @@ function layoutFaults() {
     if (element.closest('[aria-hidden=true]')) continue;
     const range = document.createRange();
     range.selectNodeContents(element);
+    // A space at the end of a wrapped line hangs outside the box, though it draws nothing.
+    const { whiteSpace } = element.style;
+    const keepsSpaces = getComputedStyle(element).whiteSpace === 'pre-wrap';
+    if (keepsSpaces) element.style.whiteSpace = 'pre-line';
     const ink = range.getBoundingClientRect();
+    element.style.whiteSpace = whiteSpace;
     // Only a scroller may hold more than it shows, and only along its own axis.
     let [scrollsX, scrollsY] = [false, false];
     for (let box = element; box; box = box.parentElement) {
