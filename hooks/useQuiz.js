@@ -36,8 +36,12 @@ export function useQuiz(onFinish) {
     });
   }
 
+  /** Returns to the question last answered, which is this one while its answer is still lit. */
   function stepBack() {
-    setQuiz((quiz) => ({ ...quiz, index: Math.max(0, quiz.index - 1), phase: 'asking' }));
+    setQuiz((quiz) => {
+      const last = quiz.phase === 'answered' ? quiz.index : Math.max(0, quiz.index - 1);
+      return { ...quiz, index: last, phase: 'asking' };
+    });
   }
 
   return {
@@ -47,7 +51,7 @@ export function useQuiz(onFinish) {
     /** Also set on a question that the user has come back to. */
     chosenId: answers[index],
     isLocked: phase !== 'asking',
-    canStepBack: index > 0,
+    canStepBack: index > 0 || phase === 'answered',
     choose,
     stepBack,
   };
