@@ -49,7 +49,7 @@ export default function ResultCard({ spin, choiceCount, onFind }) {
           <AppText variant="title" maxScale={1.1} centered>
             {spin.isSpinning ? t('roulette.spinning') : t('roulette.ready')}
           </AppText>
-          <AppText color={colors.textSecondary} centered>
+          <AppText maxScale={1.5} color={colors.textSecondary} centered>
             {t('roulette.onReels', { count: choiceCount })}
           </AppText>
         </View>
