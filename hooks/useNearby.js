@@ -17,7 +17,7 @@ const SAME_NEIGHBOURHOOD_M = 500;
 export function useNearby({ fix, radiusKm, categories, keyword, sort }) {
   const { places, store } = useServices();
   const key = JSON.stringify(
-    fix ? { ...roundCentre(fix), radiusKm, categories, keyword: keyword.trim() } : null,
+    fix ? { ...roundCentre(fix), radiusKm, categories, keyword: keyword.trimStart() } : null,
   );
   const search = useMemo(() => JSON.parse(key), [key]);
 

@@ -1,4 +1,4 @@
-import { disassemble, getChoseong } from 'es-hangul';
+import { INITIALS, leadsTo, splitClusters } from './search/hangul.js';
 import { foldText } from './searchText.js';
 import { squeeze } from './termWords.js';
 
@@ -11,13 +11,16 @@ import { squeeze } from './termWords.js';
  */
 export function findCities(cities, text) {
   if (text.trim() === '') return cities;
-  const keys = disassemble(squeeze(foldText(text)));
-  if (keys === '') return [];
+  const typed = splitClusters(squeeze(foldText(text)));
+  if (typed === '') return [];
+  const hasInitials = (name) =>
+    [...typed].every((key, at) => INITIALS.includes(key) && leadsTo(key)(name.charAt(at)));
+  const canReach = leadsTo(typed);
   const matches = (label) =>
     foldText(label)
       .split(' ')
       .map((_, start, words) => words.slice(start).join(''))
-      .some((tail) => disassemble(tail).startsWith(keys) || getChoseong(tail).startsWith(keys));
+      .some((tail) => canReach(tail) || hasInitials(tail));
   return cities.filter(({ name, country }) =>
     [name.en, name.ko, country.en, country.ko].some(matches),
   );

@@ -1,6 +1,6 @@
 import { FOODS } from '../constants/foods.js';
 import { PLACE_TYPES } from '../constants/placeTypes.js';
-import { completionsOf, INITIALS, syllablesFrom } from './search/hangul.js';
+import { completionsOf, leadsTo } from './search/hangul.js';
 import { foldText } from './searchText.js';
 import { spellingsOf, squeeze } from './termWords.js';
 
@@ -22,20 +22,25 @@ const UNDER_TWO_KEYS = /^[^가-힣]?$/;
 /** @returns {{en: string, ko: string} | undefined} */
 export const tagLabel = (id) => TERMS.get(id)?.label;
 
-let tagByWord;
+let wordsByFirstLetter;
 
-// Built on first use, to stay out of the app's start-up.
-function allWords() {
-  if (tagByWord) return tagByWord;
-  tagByWord = new Map();
+/**
+ * Built on first use, to stay out of the app's start-up.
+ * @returns {Map<string, Map<string, string>>} For each first letter, its words and their tags.
+ */
+function wordIndex() {
+  if (wordsByFirstLetter) return wordsByFirstLetter;
+  wordsByFirstLetter = new Map();
   const add = (id, ...lists) => {
     for (const word of spellingsOf(...lists).map(squeeze)) {
-      if (!tagByWord.has(word)) tagByWord.set(word, id);
+      if (!wordsByFirstLetter.has(word[0])) wordsByFirstLetter.set(word[0], new Map());
+      const words = wordsByFirstLetter.get(word[0]);
+      if (!words.has(word)) words.set(word, id);
     }
   };
   TERMS.forEach(({ id, words, vague }) => add(id, words, vague));
   TERMS.forEach(({ id, label }) => add(id, label.en, label.ko));
-  return tagByWord;
+  return wordsByFirstLetter;
 }
 
 /**
@@ -44,34 +49,33 @@ function allWords() {
  * @param {string} folded
  * @returns {string | undefined}
  */
-export const tagOfWord = (folded) => allWords().get(squeeze(folded));
+export const tagOfWord = (folded) => wordIndex().get(folded[0])?.get(squeeze(folded));
 
 /** @param {string | undefined} id */
 export const isFoodTag = (id) => FOOD_IDS.has(id);
 
-/** A test of whether typing on could reach a word. On the way to 라멘 a field holds 라, 람 and 라메. */
-function leadsTo(typed) {
-  const [stem, last] = [typed.slice(0, -1), typed.slice(-1)];
-  const endings = INITIALS.includes(last) ? [[syllablesFrom(last)]] : completionsOf(last);
-  const fits = (word) => (range, offset) => {
-    const letter = word[stem.length + offset];
-    return letter >= range.first && letter <= range.last;
-  };
-  return (word) =>
-    word.startsWith(stem) &&
-    (word.startsWith(typed) || endings.some((ranges) => ranges.every(fits(word))));
+/** A lone syllable may yet change, so the word could start with any that it can become. */
+function firstLettersOf(typed) {
+  if (typed.length > 1) return [typed[0]];
+  return completionsOf(typed).flatMap(([{ first, last }]) => {
+    const [from, to] = [first.charCodeAt(0), last.charCodeAt(0)];
+    return Array.from({ length: to - from + 1 }, (_, step) => String.fromCharCode(from + step));
+  });
 }
 
 function tagsWhileTyping(typed) {
   if (UNDER_TWO_KEYS.test(typed)) return [];
   const canReach = leadsTo(typed);
+  const canReachWithFiller = (word) =>
+    word.length <= typed.length && FILLERS.some((filler) => canReach(word + filler));
   const tags = new Set();
-  allWords().forEach((id, word) => {
-    if (typed.length > 1 && word[0] !== typed[0]) return;
-    if (canReach(word) || (isFoodTag(id) && FILLERS.some((filler) => canReach(word + filler)))) {
-      tags.add(id);
-    }
-  });
+  for (const letter of firstLettersOf(typed)) {
+    wordIndex()
+      .get(letter)
+      ?.forEach((id, word) => {
+        if (canReach(word) || (isFoodTag(id) && canReachWithFiller(word))) tags.add(id);
+      });
+  }
   return [...tags];
 }
 

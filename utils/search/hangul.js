@@ -71,3 +71,16 @@ export function completionsOf(letter) {
     [range(shortened, shortened), syllablesFrom(moving)],
   ];
 }
+
+/** A test of whether typing on could reach a word. On the way to 라멘 a field holds 라, 람 and 라메. */
+export function leadsTo(typed) {
+  const [stem, last] = [typed.slice(0, -1), typed.slice(-1)];
+  const endings = INITIALS.includes(last) ? [[syllablesFrom(last)]] : completionsOf(last);
+  const fits = (word) => (range, offset) => {
+    const letter = word[stem.length + offset];
+    return letter >= range.first && letter <= range.last;
+  };
+  return (word) =>
+    word.startsWith(stem) &&
+    (word.startsWith(typed) || endings.some((ranges) => ranges.every(fits(word))));
+}
