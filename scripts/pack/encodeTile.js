@@ -89,8 +89,13 @@ function flagColumn(rows, blockCount) {
 
 function describe(place) {
   const { category, kind, cuisine } = place;
-  const { keys, shown, initials, romanised } = rowText(place);
-  const { tags, label } = classifyPlace({ names: namesOf(place), category, kind, cuisine });
+  const { tags, label, unlisted } = classifyPlace({
+    names: namesOf(place),
+    category,
+    kind,
+    cuisine,
+  });
+  const { keys, shown, initials, romanised } = rowText(place, unlisted);
   // A food's word finds only that food's tag, and a name as shown must find its place.
   const readsAs = romanised && tagOfWord(foldText(romanised));
   const finer = tags.filter((tag) => tag !== category);

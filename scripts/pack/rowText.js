@@ -46,9 +46,10 @@ function lines(texts) {
 /**
  * A place's share of the three text columns.
  * @param {import('./merge.js').MergedPlace} place
+ * @param {string[]} unlisted Its cuisines and kinds that no tag stands for, to be found as text.
  * @returns {{ keys: string, shown: string, initials: string, romanised: string }}
  */
-export function rowText(place) {
+export function rowText(place, unlisted) {
   const [name, nameEn, nameKo] = [place.name, place.nameEn, place.nameKo].map(oneLine);
   const names = namesOf(place).map(oneLine);
   const spoken = names.map(romanisedOf);
@@ -56,7 +57,9 @@ export function rowText(place) {
 
   const slots = [name, romanised, nameEn, nameKo];
   const slotKeys = slots.map((text) => text && keyOf(text));
-  const unshown = [...names, ...spoken].filter((text) => text && !slots.includes(text));
+  const unshown = [...names, ...spoken, ...unlisted].filter(
+    (text) => text && !slots.includes(text),
+  );
   const keys = [
     ...slotKeys,
     ...new Set(unshown.map(keyOf).filter((key) => !slotKeys.includes(key))),

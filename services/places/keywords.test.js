@@ -33,6 +33,7 @@ const PLACES = [
   ["Mom's Touch"],
   ['Crème Brûlée Café', { category: 'cafe' }],
   ['Steak Out'],
+  ['La Banquette', { cuisine: 'poutine' }],
   ['Tea Rose', { category: 'cafe' }],
   ['Blue Nile', { cuisine: 'ethiopian' }],
   ['경복궁', { category: 'sight', kind: '역사관광;역사유적지;고궁' }],
@@ -60,6 +61,7 @@ describe('keywords find exactly these places', () => {
     [['김밥 천국', 'ㄱㅂㅊㄱ', 'gimbap', 'kimbap'], ['김밥천국']],
     [['sushigo', 'SUSHI  GO'], ['Sushi Go']],
     [['starb'], ['Starbucks']],
+    [['poutine'], ['La Banquette']],
     [['pizza', 'pizzas', '피자', 'piz', '피자 맛집'], PIZZA],
     [['초밥', '스시', 'sushi', '寿司'], SUSHI],
     [
