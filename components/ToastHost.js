@@ -24,7 +24,7 @@ export default function ToastHost() {
   useEffect(() => redrawToast, []);
   return (
     <View style={styles.host}>
-      <Toast config={LAYOUTS} topOffset={insets.top + TOP_GAP} swipeable={false} />
+      <Toast type="message" config={LAYOUTS} topOffset={insets.top + TOP_GAP} swipeable={false} />
     </View>
   );
 }

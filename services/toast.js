@@ -7,7 +7,7 @@ let latest = null;
 /** Draws the latest toast for the time that it has left, as when its modal closes under it. */
 export function redrawToast() {
   const visibilityTime = latest ? latest.until - Date.now() : 0;
-  if (visibilityTime > 0) Toast.show({ type: 'message', text1: latest.message, visibilityTime });
+  if (visibilityTime > 0) Toast.show({ text1: latest.message, visibilityTime });
 }
 
 export function showToast(message) {
