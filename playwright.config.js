@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/browser.js';
 import { ORIGIN, PORT, SITE_DIR, WORK_DIR } from './e2e/site.js';
-import { SEOUL } from './test/places.js';
+import { BROWSER_FIX } from './test/places.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,8 +19,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Asia/Seoul',
     permissions: ['geolocation'],
-    // A metre off the middle of Seoul, with digits that would give it away in storage.
-    geolocation: { latitude: SEOUL.lat + 0.0000123, longitude: SEOUL.lng + 0.0000123 },
+    geolocation: { latitude: BROWSER_FIX.lat, longitude: BROWSER_FIX.lng },
   },
   webServer: {
     command: `npx sirv ${SITE_DIR} --host 127.0.0.1 --port ${PORT} --quiet`,

@@ -44,3 +44,6 @@ export function crowd(count) {
 }
 
 export const BROWSER_PLACES = [...NAMED_PLACES, ...crowd(400)];
+
+/** A few metres off the middle of Seoul, with digits that would give it away in storage. */
+export const BROWSER_FIX = { lat: 37.5665123, lng: 126.9780123 };
