@@ -17,6 +17,15 @@ function textOf(value) {
   return typeof value === 'number' || typeof value === 'boolean' ? String(value) : '';
 }
 
+const MAX_SHARED_TEXTS = 50_000;
+const sharedTexts = new Map();
+
+/** Kinds and cuisines repeat across millions of rows, which then hold one copy of each. */
+function shared(text) {
+  if (sharedTexts.size < MAX_SHARED_TEXTS && !sharedTexts.has(text)) sharedTexts.set(text, text);
+  return sharedTexts.get(text) ?? text;
+}
+
 /** A number with a decimal point or comma: undefined if there is none, NaN if it is unreadable. */
 export function numberOf(value) {
   if (typeof value === 'number') return value;
@@ -104,8 +113,8 @@ export function toRow(fields, defaultCategory) {
   const id = textOf(fields.id);
   if (nameEn) row.nameEn = nameEn;
   if (nameKo) row.nameKo = nameKo;
-  if (kind) row.kind = kind;
-  if (cuisines) row.cuisine = cuisines;
+  if (kind) row.kind = shared(kind);
+  if (cuisines) row.cuisine = shared(cuisines);
   if (id) row.id = id;
   if (YES.test(textOf(fields.notable))) row.notable = true;
   return { row, ratingDropped: !addRating(row, fields) };
