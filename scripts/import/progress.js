@@ -3,6 +3,10 @@ const LOG_EVERY_MS = 5000;
 
 /** Output with a status line: redrawn in place on a terminal, and printed now and then in a log. */
 export function createProgress(stream = process.stdout) {
+  // A reader that leaves early, as `head` does, is no reason to abandon the build.
+  stream.on('error', (error) => {
+    if (error.code !== 'EPIPE') throw error;
+  });
   let lastShown = Date.now();
   const clear = () => stream.isTTY && stream.write('\r\x1b[K');
   return {
