@@ -3,8 +3,9 @@ import { DISHES } from './foods/dishes.js';
 import { TREATS } from './foods/treats.js';
 
 /**
- * A food or a type of place. Each word list is comma-separated, in any language; plurals and
- * spellings without the spaces are implied. docs/search.md explains how to choose between the lists.
+ * A food or a type of place. Each word list is comma-separated, in any language, and in the form
+ * that `foldText` gives; plurals and spellings without the spaces are implied. docs/search.md
+ * explains how to choose between the lists.
  *
  * @typedef {object} Term
  * @property {string} id

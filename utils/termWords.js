@@ -1,5 +1,3 @@
-import { foldText } from './searchText.js';
-
 function pluralOf(word) {
   if (/[^aeiou]y$/.test(word)) return `${word.slice(0, -1)}ies`;
   return /(s|x|ch|sh)$/.test(word) ? `${word}es` : `${word}s`;
@@ -9,7 +7,8 @@ function pluralOf(word) {
 export const squeeze = (folded) => folded.replaceAll(' ', '');
 
 /**
- * Every folded spelling of the words in a term's comma-separated lists, plurals included.
+ * Every spelling of the words in a term's comma-separated lists, plurals included. The lists are
+ * written in folded form, which spares the first key typed the work of folding them.
  *
  * @param {...(string | undefined)} lists
  * @returns {string[]}
@@ -17,6 +16,6 @@ export const squeeze = (folded) => folded.replaceAll(' ', '');
 export function spellingsOf(...lists) {
   return lists
     .flatMap((list) => list?.split(',') ?? [])
-    .map(foldText)
+    .map((word) => word.trim())
     .flatMap((word) => (/[a-z]$/.test(word) ? [word, pluralOf(word)] : [word]));
 }

@@ -39,7 +39,7 @@ function wordIndex() {
     }
   };
   TERMS.forEach(({ id, words, vague }) => add(id, words, vague));
-  TERMS.forEach(({ id, label }) => add(id, label.en, label.ko));
+  TERMS.forEach(({ id, label }) => add(id, foldText(label.en), foldText(label.ko)));
   return wordsByFirstLetter;
 }
 

@@ -2,6 +2,7 @@ import { assemble, disassemble } from 'es-hangul';
 import { CATEGORIES } from '../constants/categories.js';
 import { FOODS } from '../constants/foods.js';
 import { PLACE_TYPES } from '../constants/placeTypes.js';
+import { foldText } from './searchText.js';
 import { spellingsOf } from './termWords.js';
 import { readKeyword, tagLabel, tagOfWord, TAGS } from './vocabulary.js';
 
@@ -34,6 +35,13 @@ describe('readKeyword', () => {
       expect([id, readKeyword(label.ko)]).toEqual([id, reading]);
       expect([id, ...within]).toContain(reading.tags[0]);
     }
+  });
+
+  it('lists every word in folded form', () => {
+    const words = [...FOODS, ...PLACE_TYPES].flatMap((term) =>
+      spellingsOf(term.words, term.vague, term.clues, term.chains, term.unless, term.leads),
+    );
+    expect(words.filter((word) => word === '' || foldText(word) !== word)).toEqual([]);
   });
 
   it('gives no word two meanings', () => {
