@@ -46,6 +46,7 @@ export default {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  experiments: { reactCompiler: true },
   web: { favicon: './assets/icon.png', output: 'single' },
   extra: {
     appId: APP_ID,

@@ -12,12 +12,10 @@ export function useExclusive() {
     if (isRunning.current) return undefined;
     isRunning.current = true;
     setIsBusy(true);
-    try {
-      return await task();
-    } finally {
+    return task().finally(() => {
       isRunning.current = false;
       setIsBusy(false);
-    }
+    });
   }
 
   return [isBusy, run];

@@ -21,7 +21,7 @@ export function useNearby({ fix, radiusKm, categories, keyword, sort }) {
   );
   const search = useMemo(() => JSON.parse(key), [key]);
 
-  const { data, isError, isFetching, refetch } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: ['places', search],
     queryFn: async () => ({ search, area: await places.area(search) }),
     enabled: search !== null,
@@ -57,7 +57,7 @@ export function useNearby({ fix, radiusKm, categories, keyword, sort }) {
     search: data?.search ?? search,
     /** A new object for each time that the source answers; the same one on a cache hit. */
     answer: data,
-    hasFailed: (isError && !isFetching) || (isEmpty && whyEmpty.isError),
+    hasFailed: isError || (isEmpty && whyEmpty.isError),
     retry: () => Promise.all([search && refetch(), whyEmpty.isError && whyEmpty.refetch()]),
   };
 }

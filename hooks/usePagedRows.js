@@ -1,21 +1,23 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 const PAGE = 50;
+const NO_ROWS = [];
 
 /**
  * The rows built so far, a page more with each `loadMore`. A new `listKey` starts over.
- * @param {{ first: (count: number) => object[] } | null} results
+ * @param {{ total: number, first: (count: number) => object[] } | null} results
  * @param {string} listKey
  */
 export function usePagedRows(results, listKey) {
   const [paging, setPaging] = useState({ listKey, count: PAGE });
   if (paging.listKey !== listKey) setPaging({ listKey, count: PAGE });
-  const count = paging.listKey === listKey ? paging.count : PAGE;
-  const rows = useMemo(() => results?.first(count) ?? [], [results, count]);
+  // New rows are drawn in slices, after whatever answered the user's touch.
+  const shown = useDeferredValue(results);
+  const rows = shown?.total > 0 ? shown.first(paging.count) : NO_ROWS;
 
   function loadMore() {
-    if (results && count < results.total) setPaging({ listKey, count: count + PAGE });
+    if (paging.count < results?.total) setPaging({ listKey, count: paging.count + PAGE });
   }
 
-  return [rows, loadMore];
+  return [results?.total > 0 ? rows : NO_ROWS, loadMore];
 }

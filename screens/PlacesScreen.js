@@ -1,17 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
-import { RefreshControl } from 'react-native';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import CitySheet from '../components/places/CitySheet';
 import Controls from '../components/places/Controls';
 import NoLocation from '../components/places/NoLocation';
 import NoRows from '../components/places/NoRows';
 import PickSheet from '../components/places/PickSheet';
 import Picture from '../components/places/Picture';
-import PlaceRow from '../components/places/PlaceRow';
 import PlacesHeader from '../components/places/PlacesHeader';
+import PlacesList from '../components/places/PlacesList';
 import WorthTheTrip from '../components/places/WorthTheTrip';
 import TabPage from '../components/TabPage';
-import { useExclusive } from '../hooks/useExclusive';
 import { useNearby } from '../hooks/useNearby';
 import { useOpenPlace } from '../hooks/useOpenPlace';
 import { usePagedRows } from '../hooks/usePagedRows';
@@ -21,11 +18,8 @@ import { useRadius } from '../hooks/useRadius';
 import { useSearchAds } from '../hooks/useSearchAds';
 import { useSetting } from '../hooks/useStored';
 import { useWhereabouts } from '../hooks/useWhereabouts';
-import { colors } from '../styles/theme';
 
-const NO_ROWS = [];
-const FROM_THE_TOP = { disabled: true };
-const idOf = (place) => place.id;
+const scrollToTop = (list) => list?.scrollToOffset({ offset: 0, animated: false });
 
 /** Takes `{ keyword, categories, view }` as route parameters. */
 export default function PlacesScreen({ route }) {
@@ -33,7 +27,7 @@ export default function PlacesScreen({ route }) {
   const filters = usePlaceFilters(route.params);
   const radius = useRadius();
   const [sort] = useSetting('sort');
-  const { categories } = filters;
+  const { categories, view } = filters;
   const keyword = useDeferredValue(filters.keyword);
   const nearby = useNearby({
     fix: where.fix,
@@ -42,95 +36,72 @@ export default function PlacesScreen({ route }) {
     keyword,
     sort,
   });
-  const { results } = nearby;
   useSearchAds(nearby.answer, filters.isTyped);
 
+  const { results } = nearby;
+  const hasResults = results?.total > 0;
+  const isList = view === 'list';
   const listKey = JSON.stringify([where.city?.id, radius.searched, categories, keyword, sort]);
-  const [rows, loadMore] = usePagedRows(results, listKey);
+  const [rows, loadMore] = usePagedRows(isList ? results : null, listKey);
   const picker = usePickForMe(results);
   const openPlace = useOpenPlace();
-  const [isRefreshing, refresh] = useExclusive();
   const [isBrowsing, setIsBrowsing] = useState(false);
   const browse = () => setIsBrowsing(true);
+  const canSearch = where.status === 'found' || where.status === 'locating';
 
   const list = useRef(null);
-  const toTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
-  const hasRows = results?.total > 0;
   useEffect(() => {
-    toTop();
-  }, [toTop, listKey, route.params, hasRows]);
-
-  const renderRow = useCallback(
-    ({ item }) => <PlaceRow place={item} onOpen={openPlace} />,
-    [openPlace],
-  );
-
-  const isList = filters.view === 'list';
-  const canSearch = where.status === 'found' || where.status === 'locating';
-  const header = canSearch && (
-    <>
-      <Controls
-        nearby={nearby}
-        filters={filters}
-        radius={radius}
-        accuracyM={where.accuracyM}
-        picker={picker}
-      />
-      {hasRows && (!isList || filters.hasMap) && (
-        <Picture
-          isAboveList={isList}
-          results={results}
-          centre={where.fix}
-          radiusKm={radius.shown}
-          onOpen={openPlace}
-        />
-      )}
-      {hasRows && isList && sort === 'suggested' && (
-        <WorthTheTrip results={results} onOpen={openPlace} />
-      )}
-    </>
-  );
-  const instead = canSearch ? (
-    <NoRows nearby={nearby} filters={filters} onWiden={radius.jumpTo} onBrowse={browse} />
-  ) : (
-    <NoLocation where={where} onBrowse={browse} />
-  );
+    scrollToTop(list.current);
+  }, [listKey, route.params, hasResults]);
 
   return (
     <TabPage
       scrolls={false}
-      onReselect={toTop}
+      onReselect={() => scrollToTop(list.current)}
       trailing={
         <PlacesHeader
           city={where.city}
           onBrowse={browse}
           onMyLocation={() => where.browse(null)}
-          view={filters.view}
+          view={view}
           onView={filters.setView}
         />
       }
     >
-      <FlashList
+      <PlacesList
         ref={list}
-        data={isList ? rows : NO_ROWS}
-        keyExtractor={idOf}
-        renderItem={renderRow}
-        onEndReached={loadMore}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={header || null}
-        ListEmptyComponent={hasRows ? null : instead}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => refresh(() => Promise.all([where.refresh(), nearby.retry()]))}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.card}
+        rows={rows}
+        onOpen={openPlace}
+        onMore={loadMore}
+        onRefresh={() => Promise.all([where.refresh(), nearby.retry()])}
+      >
+        {canSearch ? (
+          <Controls
+            nearby={nearby}
+            filters={filters}
+            radius={radius}
+            accuracyM={where.accuracyM}
+            picker={picker}
           />
-        }
-      />
+        ) : (
+          <NoLocation where={where} onBrowse={browse} />
+        )}
+        {canSearch && !hasResults && (
+          <NoRows nearby={nearby} filters={filters} onWiden={radius.jumpTo} onBrowse={browse} />
+        )}
+        {hasResults && (!isList || filters.hasMap) && (
+          <Picture
+            isAboveList={isList}
+            results={results}
+            centre={where.fix}
+            radiusKm={radius.shown}
+            onOpen={openPlace}
+          />
+        )}
+        {hasResults && isList && sort === 'suggested' && (
+          <WorthTheTrip results={results} onOpen={openPlace} />
+        )}
+      </PlacesList>
       {isBrowsing && (
         <CitySheet
           onChoose={(id) => {

@@ -1,8 +1,7 @@
-import { memo } from 'react';
 import { categoryColors } from '../../styles/theme';
 import { CATEGORY_ICONS } from '../categoryIcons';
 import IconBadge from '../IconBadge';
 
-export default memo(function CategoryBadge({ category, size }) {
+export default function CategoryBadge({ category, size }) {
   return <IconBadge icon={CATEGORY_ICONS[category]} color={categoryColors[category]} size={size} />;
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
@@ -24,7 +24,7 @@ function Pin({ place, onOpen }) {
 }
 
 /** The radius and the results on Google's map. Mount it only where `hasGoogleMap()`. */
-export default memo(function GoogleMap({ results, centre, radiusKm, maxSize, onOpen }) {
+export default function GoogleMap({ results, centre, radiusKm, maxSize, onOpen }) {
   const { t } = useTranslation();
   const map = useRef(null);
   const pins = useMemo(() => results.spread(MOST_PINS), [results]);
@@ -63,7 +63,7 @@ export default memo(function GoogleMap({ results, centre, radiusKm, maxSize, onO
       ))}
     </MapView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   map: { alignSelf: 'stretch' },

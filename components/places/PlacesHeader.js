@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Radar from 'lucide-react-native/icons/radar';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../context/TypeContext';
@@ -13,7 +12,7 @@ import Segmented from '../Segmented';
 import Tappable from '../Tappable';
 
 /** Beside the logo: the centre in use, the way back to "my location", and the view toggle. */
-export default memo(function PlacesHeader({ city, onBrowse, onMyLocation, view, onView }) {
+export default function PlacesHeader({ city, onBrowse, onMyLocation, view, onView }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const centre = city ? city.name[language] : t('places.myLocation');
@@ -46,7 +45,7 @@ export default memo(function PlacesHeader({ city, onBrowse, onMyLocation, view, 
       />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   centre: { flex: 1, flexDirection: 'row', alignItems: 'center' },

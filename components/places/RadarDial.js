@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -15,7 +14,7 @@ const CROWDED = 60;
 const pointsOf = (dots) => dots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h.01`).join('');
 
 /** Draws a radar `size` wide, whose outer ring lies `reach` from its middle. */
-export default memo(function RadarDial({ size, reach, radiusKm, dots, selected }) {
+export default function RadarDial({ size, reach, radiusKm, dots, selected }) {
   const { t } = useTranslation();
   const [unit] = useSetting('unit');
   const half = size / 2;
@@ -67,7 +66,7 @@ export default memo(function RadarDial({ size, reach, radiusKm, dots, selected }
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   labelRow: {

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../context/TypeContext';
@@ -42,7 +42,7 @@ function Highlight({ place, onOpen }) {
 }
 
 /** What the Suggested sort adds above the list. */
-export default memo(function WorthTheTrip({ results, onOpen }) {
+export default function WorthTheTrip({ results, onOpen }) {
   const { t } = useTranslation();
   const places = useMemo(() => results.highlights(HANDFUL), [results]);
   return (
@@ -71,7 +71,7 @@ export default memo(function WorthTheTrip({ results, onOpen }) {
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   section: { gap: space.sm, paddingBottom: space.sm },

@@ -1,5 +1,5 @@
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -7,6 +7,9 @@ import { useRowSorter } from '../../hooks/useRowSorter';
 import { space } from '../../styles/theme';
 import EmptyState from '../EmptyState';
 import CategoryRow from './CategoryRow';
+
+// The rest are drawn after the screen has opened.
+const FIRST_ROWS = 4;
 
 /**
  * The editor's rows, with its children beneath them.
@@ -21,6 +24,7 @@ export default function CategoryList({ categories, actions, onRename, children }
   const scrollTo = useCallback((y) => scroller.current.scrollTo({ y, animated: false }), []);
   const ids = useMemo(() => categories.map(({ id }) => id), [categories]);
   const sorter = useRowSorter(ids, actions.move, scrollTo);
+  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
   const { layout } = sorter;
   const size = useAnimatedStyle(() => ({ height: layout.get().height }));
 
@@ -34,7 +38,7 @@ export default function CategoryList({ categories, actions, onRename, children }
   return (
     <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...sorter.scrollProps}>
       <Animated.View style={size}>
-        {categories.map((category, index) => (
+        {categories.slice(0, drawn).map((category, index) => (
           <CategoryRow
             key={category.id}
             category={category}

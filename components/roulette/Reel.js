@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, {
   Easing,
@@ -43,6 +43,8 @@ const Face = memo(function Face({ emoji, label }) {
  */
 export default function Reel({ index, strip, turn, isStill, hasStopped }) {
   const { stopMs, travel } = REELS[index];
+  // The faces out of sight are drawn after the screen has opened.
+  const drawn = useDeferredValue(strip.length, SHOWN);
   const passed = useSharedValue(0);
   const roll = useAnimatedStyle(() => {
     const topFace = LOOP - (passed.get() % LOOP || LOOP);
@@ -61,7 +63,7 @@ export default function Reel({ index, strip, turn, isStill, hasStopped }) {
   return (
     <View style={styles.window}>
       <Animated.View testID="reel" style={[styles.strip, roll]}>
-        {strip.map(({ emoji, label }, place) => (
+        {strip.slice(0, drawn).map(({ emoji, label }, place) => (
           <Face key={place} emoji={emoji} label={label} />
         ))}
       </Animated.View>
