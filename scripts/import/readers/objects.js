@@ -42,6 +42,7 @@ function readFeature(feature, where, sink) {
  */
 export function readObject(object, where, sink) {
   if (!isObject(object)) sink.skip(SKIP.notJson, where);
-  else if (object.type === 'Feature') readFeature(object, where, sink);
+  else if (object.type === 'Feature' || isObject(object.properties))
+    readFeature(object, where, sink);
   else sink.add(fieldsOfObject(object), where);
 }
