@@ -3,7 +3,7 @@ import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../context/TypeContext';
 import { colors, space } from '../../styles/theme';
 import AppText from '../AppText';
@@ -11,19 +11,29 @@ import IconButton from '../IconButton';
 import Segmented from '../Segmented';
 import Tappable from '../Tappable';
 
+const NARROW_SCREEN = 375;
+
 /** Beside the logo: the centre in use, the way back to "my location", and the view toggle. */
 export default function PlacesHeader({ city, onBrowse, onMyLocation, view, onView }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const centre = city ? city.name[language] : t('places.myLocation');
+  const isCramped = useWindowDimensions().width < NARROW_SCREEN && Boolean(city);
   return (
     <>
       <View style={styles.centre}>
         <Tappable label={t('places.centre', { centre })} onPress={onBrowse} style={styles.name}>
-          <AppText role="heading" variant="row" maxScale={1} style={styles.shrink}>
+          <AppText
+            role="heading"
+            variant={isCramped ? 'small' : 'row'}
+            maxScale={1}
+            style={styles.shrink}
+          >
             {centre}
           </AppText>
-          <ChevronDown size={16} color={colors.textSecondary} style={styles.chevron} />
+          {!isCramped && (
+            <ChevronDown size={16} color={colors.textSecondary} style={styles.chevron} />
+          )}
         </Tappable>
         {city && (
           <IconButton

@@ -8,7 +8,8 @@ import { formatRadius } from '../../utils/distanceText';
 import { ringsWithin } from '../../utils/radar';
 import AppText from '../AppText';
 
-const CROWDED = 60;
+// Past one dot for this many points of reach, dots are drawn small.
+const REACH_PER_LARGE_DOT = 4;
 
 // All the dots of a colour are one path of round-capped points, which draws far faster than circles.
 const pointsOf = (dots) => dots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h.01`).join('');
@@ -43,7 +44,7 @@ export default function RadarDial({ size, reach, radiusKm, dots, selected }) {
             key={category}
             d={pointsOf(dots.filter(({ place }) => place.category === category))}
             stroke={categoryColors[category]}
-            strokeWidth={dots.length > CROWDED ? 7 : 11}
+            strokeWidth={dots.length > reach / REACH_PER_LARGE_DOT ? 7 : 11}
             strokeLinecap="round"
           />
         ))}

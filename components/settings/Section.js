@@ -10,7 +10,7 @@ export default function Section({ icon, title, children }) {
     <Card>
       <View style={styles.head}>
         <IconBadge icon={icon} size={32} />
-        <AppText role="heading" variant="row" style={styles.title}>
+        <AppText role="heading" variant="row" maxScale={1.6} style={styles.title}>
           {title}
         </AppText>
       </View>
