@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -20,6 +20,7 @@ import HeatGround from './HeatGround';
 import { URGE_ICONS } from './urgeIcons';
 
 const ROOM_FOR_TITLE_TYPE = 315;
+const HEIGHT_FOR_TITLE_TYPE = 760;
 const RISE = 10;
 
 /** Lifts each new message into place. Reanimated leaves this out when motion is reduced. */
@@ -39,7 +40,8 @@ export default function MessageCard({ message }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const entrance = useEntrance(message.id);
-  const variant = useRoom() >= ROOM_FOR_TITLE_TYPE ? 'title' : 'section';
+  const { height } = useWindowDimensions();
+  const isSpacious = useRoom() >= ROOM_FOR_TITLE_TYPE && height >= HEIGHT_FOR_TITLE_TYPE;
   const { urge, intensity } = message;
   const Icon = URGE_ICONS[urge];
   useAnnouncement(message.text[language]);
@@ -63,7 +65,7 @@ export default function MessageCard({ message }) {
         </View>
       </View>
       <Animated.View aria-live="polite" style={[styles.message, entrance]}>
-        <AppText testID="reality-check" variant={variant}>
+        <AppText testID="reality-check" variant={isSpacious ? 'title' : 'section'}>
           {message.text[language]}
         </AppText>
       </Animated.View>

@@ -16,10 +16,10 @@ function Figure({ name, value }) {
       aria-label={t('impulse.skips.during', { period: name, count: value })}
       style={styles.figure}
     >
-      <AppText variant="title">{value}</AppText>
       <AppText variant="caption" color={colors.textSecondary} style={styles.name}>
         {name}
       </AppText>
+      <AppText variant="title">{value}</AppText>
     </View>
   );
 }

@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
+    paddingHorizontal: 2,
     paddingVertical: 10,
     backgroundColor: colors.card,
     borderColor: colors.cardBorder,

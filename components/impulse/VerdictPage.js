@@ -8,11 +8,12 @@ import Button from '../Button';
 import StackPage from '../StackPage';
 import ButtonPair, { useFitsPair } from './ButtonPair';
 
-function Verdict({ urge }) {
+function Verdict({ urge, tools }) {
   const { t } = useTranslation();
   const { skip, goAhead } = useVerdict(urge);
   return (
     <View style={styles.verdict}>
+      {tools}
       <AppText variant="caption" color={colors.textSecondary} centered>
         {t('impulse.verdict.yourCall')}
       </AppText>
@@ -30,16 +31,17 @@ function Verdict({ urge }) {
  * @param {object} props
  * @param {string} props.title
  * @param {string} props.urge
+ * @param {import('react').ReactNode} [props.tools] Further buttons, kept with those two.
  * @param {unknown} props.subject The page scrolls back to its top whenever this changes.
  */
-export default function VerdictPage({ title, urge, subject, children }) {
+export default function VerdictPage({ title, urge, subject, tools, children }) {
   const isPinned = useFitsPair();
   const scroller = useRef(null);
   useEffect(() => {
     scroller.current.scrollTo({ y: 0, animated: false });
   }, [subject]);
 
-  const verdict = <Verdict urge={urge} />;
+  const verdict = <Verdict urge={urge} tools={tools} />;
   return (
     <StackPage title={title} scrolls={false} footer={isPinned && verdict}>
       <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
