@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useLanguage } from '../../context/TypeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useRoom } from '../../hooks/useRoom';
+import { useIsTall, useRoom } from '../../hooks/useRoom';
 import { colors, heat, radii, space, tint } from '../../styles/theme';
 import AppText from '../AppText';
 import IconBadge from '../IconBadge';
@@ -20,7 +20,6 @@ import HeatGround from './HeatGround';
 import { URGE_ICONS } from './urgeIcons';
 
 const ROOM_FOR_TITLE_TYPE = 315;
-const HEIGHT_FOR_TITLE_TYPE = 760;
 const RISE = 10;
 
 /** Lifts each new message into place. Reanimated leaves this out when motion is reduced. */
@@ -40,8 +39,8 @@ export default function MessageCard({ message }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const entrance = useEntrance(message.id);
-  const { height } = useWindowDimensions();
-  const isSpacious = useRoom() >= ROOM_FOR_TITLE_TYPE && height >= HEIGHT_FOR_TITLE_TYPE;
+  const isTall = useIsTall();
+  const isSpacious = useRoom() >= ROOM_FOR_TITLE_TYPE && isTall;
   const { urge, intensity } = message;
   const Icon = URGE_ICONS[urge];
   useAnnouncement(message.text[language]);

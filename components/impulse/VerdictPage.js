@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsTall } from '../../hooks/useRoom';
 import { useVerdict } from '../../hooks/useVerdict';
 import { colors, space } from '../../styles/theme';
 import AppText from '../AppText';
@@ -31,21 +32,24 @@ function Verdict({ urge, tools }) {
  * @param {object} props
  * @param {string} props.title
  * @param {string} props.urge
- * @param {import('react').ReactNode} [props.tools] Further buttons, kept with those two.
+ * @param {import('react').ReactNode} [props.tools] Further buttons. They follow the content, or on
+ *   a short screen join those two.
  * @param {unknown} props.subject The page scrolls back to its top whenever this changes.
  */
 export default function VerdictPage({ title, urge, subject, tools, children }) {
   const isPinned = useFitsPair();
+  const isTall = useIsTall();
   const scroller = useRef(null);
   useEffect(() => {
     scroller.current.scrollTo({ y: 0, animated: false });
   }, [subject]);
 
-  const verdict = <Verdict urge={urge} tools={tools} />;
+  const verdict = <Verdict urge={urge} tools={!isTall && tools} />;
   return (
     <StackPage title={title} scrolls={false} footer={isPinned && verdict}>
       <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
         {children}
+        {isTall && tools}
         {!isPinned && verdict}
       </ScrollView>
     </StackPage>
