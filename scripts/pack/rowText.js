@@ -24,7 +24,7 @@ function readingOf(word) {
 }
 
 /** The name with its Hangul in the Revised Romanization, as pronounced; empty if it has none. */
-export function romanisedOf(name) {
+function romanisedOf(name) {
   const composed = name.normalize('NFC');
   const romanised = composed.replace(SYLLABLES, (word, at) => {
     const before = /[A-Za-z]/.test(composed[at - 1] ?? '') ? ' ' : '';

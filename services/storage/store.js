@@ -2,7 +2,7 @@ import { createEmitter } from '../../utils/emitter';
 import { decode, encode } from './codec';
 import { RECORDS } from './schema';
 
-export const KEY_PREFIX = 'picker/';
+const KEY_PREFIX = 'picker/';
 export const RETRY_MS = 5000;
 
 /**

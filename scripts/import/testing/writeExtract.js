@@ -68,7 +68,7 @@ function writeWayOrRelation(group, { id, tags = {}, refs, members }, indexOf) {
 }
 
 /** One block of an extract: all nodes (`lat`), all ways (`refs`) or all relations (`members`). */
-export function dataBlock(elements) {
+function dataBlock(elements) {
   const strings = new Map([['', 0]]);
   const indexOf = (text) => strings.get(text) ?? strings.set(text, strings.size).size - 1;
   const group = message((pbf) => {
