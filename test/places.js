@@ -33,7 +33,7 @@ export const NAMED_PLACES = [
 ];
 
 /** Numbered places between 1.1 and 9.9 km from the middle of Seoul. */
-function crowd(count) {
+export function crowd(count) {
   const random = seededRandom(7);
   return Array.from({ length: count }, (_, index) => {
     const metres = 1100 + random() * 8800;
