@@ -9,9 +9,9 @@ const SEARCHES_PER_AD = 5;
 const counted = new WeakSet();
 
 /**
- * Shows an interstitial on every fifth search. Typing and cache hits are not searches, and an ad
- * that falls due behind another screen waits for the next search.
- * @param {{ search: { keyword: string } } | undefined} answer From `useNearby`.
+ * Shows an interstitial on every fifth search. Typing and cache hits are not searches,
+ * and an ad that falls due behind another screen, or as the user walks, waits for the next search.
+ * @param {{ search: object } | undefined} answer From `useNearby`.
  * @param {boolean} isTyped Whether the keyword came from the keyboard.
  */
 export function useSearchAds(answer, isTyped) {
@@ -19,17 +19,22 @@ export function useSearchAds(answer, isTyped) {
   const { ads, store } = useServices();
   const isSupporter = useIsSupporter();
   const isFocused = useIsFocused();
-  const lastKeyword = useRef('');
+  const lastSearch = useRef(null);
 
   const onAnswer = useEffectEvent(() => {
-    const isTyping = isTyped && answer.search.keyword !== lastKeyword.current;
+    const changed = (field) =>
+      lastSearch.current !== null &&
+      String(answer.search[field]) !== String(lastSearch.current[field]);
+    const isTyping = isTyped && changed('keyword');
+    const hasOnlyMoved =
+      ['lat', 'lng'].some(changed) && !['radiusKm', 'categories', 'keyword'].some(changed);
     const isCacheHit = counted.has(answer);
-    lastKeyword.current = answer.search.keyword;
+    lastSearch.current = answer.search;
     counted.add(answer);
     if (isTyping || isCacheHit || isSupporter) return;
 
     const searches = store.get('searchesSinceAd') + 1;
-    const isDue = searches >= SEARCHES_PER_AD && isFocused;
+    const isDue = searches >= SEARCHES_PER_AD && isFocused && !hasOnlyMoved;
     store.set('searchesSinceAd', isDue ? 0 : searches);
     if (!isDue) return;
     if (ads.isStandIn) showToast(t('places.standInAd'));

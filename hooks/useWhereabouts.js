@@ -6,6 +6,8 @@ import { locate } from '../services/location';
 import { useSetting } from './useStored';
 
 const LOCATING = { status: 'locating' };
+// Indoors or underground, a fix this recent is better than an error in place of the list.
+const STILL_GOOD_MS = 15 * 60 * 1000;
 
 /**
  * The centre of the search: a browsed city, or the device's position, which is read again whenever
@@ -24,7 +26,10 @@ export function useWhereabouts() {
       const request = locate({ mayAsk });
       latest.current = request;
       const found = await request;
-      if (latest.current === request) setDevice(found);
+      if (latest.current !== request) return;
+      const at = Date.now();
+      const isStillGood = (last) => last.status === 'found' && at - last.at < STILL_GOOD_MS;
+      setDevice((last) => (found.status === 'lost' && isStillGood(last) ? last : { ...found, at }));
     },
     [city],
   );

@@ -109,6 +109,18 @@ describe('finding the user', () => {
     expect(rows()).toEqual(['Harbour Noodles', 'Seaside Coffee']);
   });
 
+  test('a lost signal keeps the list for a while, but not for long', async () => {
+    await start();
+    device.position = null;
+    await resume();
+    await pass(9500);
+    expect(rows()[0]).toBe(TOM);
+    await pass(15 * 60_000);
+    await resume();
+    await pass(9500);
+    expectText('Couldn’t find you');
+  });
+
   test('a rough fix gives results and a notice', async () => {
     device.position.accuracy = 2000;
     await startWith({ radiusKm: 1 });
@@ -366,6 +378,15 @@ describe('interstitials', () => {
     expect(ads.showInterstitial).toHaveBeenCalledTimes(1);
     await pullToRefresh();
     expect(ads.showInterstitial).toHaveBeenCalledTimes(2);
+  });
+
+  test('one that falls due on coming back from a walk waits for the next search', async () => {
+    const { ads } = await start({ ads: watchedAds(), stored: { searchesSinceAd: 3 } });
+    device.position = placeAt(SEOUL, [300, 0]);
+    await resume();
+    expect(ads.showInterstitial).not.toHaveBeenCalled();
+    await nudge(1);
+    expect(ads.showInterstitial).toHaveBeenCalledTimes(1);
   });
 
   test('none comes over another tab', async () => {

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { within } from '../utils/timing';
 
 /**
@@ -17,7 +18,8 @@ const BLURRED_ACCURACY_M = 3000;
 
 function readPosition() {
   const current = Location.getCurrentPositionAsync({
-    accuracy: Location.Accuracy.Balanced,
+    // Android's balanced mode leaves GPS off, and so may find nothing without a network.
+    accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
     mayShowUserSettingsDialog: false,
     maximumAge: 0,
   });

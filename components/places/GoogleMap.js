@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { usePlaceText } from '../../hooks/usePlaceText';
 import { categoryColors, colors } from '../../styles/theme';
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../../utils/geo';
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, roundCentre } from '../../utils/geo';
 
 const MOST_PINS = 60;
 // The circle's diameter, and a tenth to spare.
@@ -28,15 +28,12 @@ export default function GoogleMap({ results, centre, radiusKm, maxSize, onOpen }
   const { t } = useTranslation();
   const map = useRef(null);
   const pins = useMemo(() => results.spread(MOST_PINS), [results]);
+  // A fix that has only drifted must not undo the user's pan and zoom.
+  const { lat, lng } = roundCentre(centre);
   const region = useMemo(() => {
     const span = (RADII_ACROSS * radiusKm * 1000) / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
-    return {
-      latitude: centre.lat,
-      longitude: centre.lng,
-      latitudeDelta: span,
-      longitudeDelta: span,
-    };
-  }, [centre, radiusKm]);
+    return { latitude: lat, longitude: lng, latitudeDelta: span, longitudeDelta: span };
+  }, [lat, lng, radiusKm]);
 
   useEffect(() => {
     map.current?.animateToRegion(region);
