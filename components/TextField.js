@@ -18,7 +18,8 @@ import IconButton from './IconButton';
 export default function TextField({ label, icon: Icon, error, clearable, style, ...input }) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
-  const font = useFont('body', input.value);
+  // The face never follows the text: on iOS, a change of font breaks a syllable being composed.
+  const font = useFont('body');
   return (
     <View style={[styles.field, style]}>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
