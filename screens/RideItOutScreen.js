@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +19,7 @@ export default function RideItOutScreen({ route }) {
   const isDone = phase === 'done';
   const cue = t(`impulse.ride.${phase}`);
   useAnnouncement(cue);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <VerdictPage title={t('impulse.ride.title')} urge={urge} subject={isDone}>
       <View style={styles.stage}>
