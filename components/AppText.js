@@ -26,6 +26,8 @@ export default function AppText({
   return (
     <Text
       allowFontScaling={false}
+      // Unlike `View`, a native `Text` doesn't translate `aria-live`.
+      {...(Platform.OS === 'android' && { accessibilityLiveRegion: rest['aria-live'] })}
       lineBreakStrategyIOS="hangul-word"
       style={[styles.text, font, { color, lineHeight }, centered && styles.centered, style]}
       {...rest}

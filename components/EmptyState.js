@@ -7,7 +7,7 @@ export default function EmptyState({ icon: Icon, title, help, children }) {
   return (
     <View style={styles.state}>
       <Icon size={56} strokeWidth={1.5} color={tint(colors.textAccent, 0.45)} />
-      <View aria-live="polite" style={styles.words}>
+      <View aria-live="polite" collapsable={false} style={styles.words}>
         <AppText role="heading" variant="section" centered>
           {title}
         </AppText>

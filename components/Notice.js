@@ -6,7 +6,11 @@ import AppText from './AppText';
 /** One calm line with an icon, on a faint ground of its own colour. */
 export default function Notice({ icon: Icon = Info, color = colors.textSecondary, children }) {
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: tint(color, 0.1) }]}>
+    <View
+      aria-live="polite"
+      collapsable={false}
+      style={[styles.notice, { backgroundColor: tint(color, 0.1) }]}
+    >
       <Icon size={16} color={color} style={styles.icon} />
       <AppText variant="caption" color={color} style={styles.text}>
         {children}

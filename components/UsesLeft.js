@@ -10,7 +10,7 @@ export default function UsesLeft({ feature }) {
   const { left, total } = useAllowance(feature);
   if (total === Infinity) return null;
   return (
-    <View aria-live="polite" style={styles.pill}>
+    <View aria-live="polite" collapsable={false} style={styles.pill}>
       <AppText variant="small" maxScale={1.2} color={left > 0 ? colors.textAccent : colors.warning}>
         {t('limit.left', { left, total })}
       </AppText>

@@ -63,7 +63,8 @@ export default function RadiusSlider({ km, onDrag, onRelease }) {
       <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // VoiceOver takes `role="slider"` for no role at all.
+          accessibilityRole="adjustable"
           tabIndex={0}
           aria-label={t('places.radius')}
           aria-valuemin={MIN_RADIUS_KM}

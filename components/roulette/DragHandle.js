@@ -24,7 +24,8 @@ export default function DragHandle({ name, index, total, drag, onMove }) {
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // VoiceOver takes `role="slider"` for no role at all.
+        accessibilityRole="adjustable"
         aria-label={t('roulette.editor.reorder', { name })}
         aria-valuemin={1}
         aria-valuemax={total}

@@ -31,13 +31,12 @@ export default function SlotMachine({ choices, spin }) {
   const litReels = spin.winner ? spin.stopped : 0;
   return (
     <LinearGradient
-      aria-hidden
       colors={gradients.line}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={styles.rim}
     >
-      <View style={styles.cabinet}>
+      <View aria-hidden style={styles.cabinet}>
         <Bulbs litReels={litReels} />
         <View style={styles.reels}>
           {REELS.map((_, index) => (
