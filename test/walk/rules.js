@@ -108,8 +108,12 @@ function messagesVary({ view: { page }, tally, language, t }, move, before) {
   if (move.key === 'impulse.verdict.skip') tally.skips += 1;
   if (move.key === 'settings.skips.confirm') tally.skips = 0;
   if (page.name === 'Impulse') {
-    const inAll = page.texts.indexOf(t('impulse.skips.inAll'));
-    assert.equal(inAll < 0 ? 0 : Number(page.texts[inAll - 1]), tally.skips, 'Skips miscounted');
+    const inAll = t('impulse.skips.during', {
+      period: t('impulse.skips.inAll'),
+      count: tally.skips,
+    });
+    const expected = tally.skips > 0 ? inAll : t('impulse.skips.none');
+    assert(page.texts.includes(expected), `The skips do not read "${expected}"`);
   }
 
   const isAnother = move.key === 'impulse.check.another';

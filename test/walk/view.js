@@ -50,7 +50,7 @@ export function readView() {
       if (props.screenId)
         Object.assign(page, { id: props.screenId, name: /\w+/.exec(props.screenId)[0] });
       if (type === 'Text') layer.texts.push(textOf(node));
-      if (props.role === 'progressbar') layer.texts.push(props['aria-label']);
+      if (['img', 'progressbar'].includes(props.role)) layer.texts.push(props['aria-label']);
       const control = controlOf(node, row);
       if (control) layer.controls.push(control);
     }

@@ -109,9 +109,9 @@ export function createWorld() {
 
   function createBilling() {
     const store = createLocalBilling(world.storeLedger);
-    const owning = (method, isFinal) =>
+    const owning = (ask, isFinal) =>
       moody('billing', async () => {
-        const entitlement = await store[method]();
+        const entitlement = await ask();
         if (entitlement || isFinal) world.tally.purchase = Boolean(entitlement);
         return entitlement;
       });
@@ -119,9 +119,10 @@ export function createWorld() {
       redemption: store.redemption,
       getPrice: moody('billing', store.getPrice),
       buy: moody('billing', (isPending) => (isPending ? 'pending' : store.buy())),
-      currentEntitlement: owning('currentEntitlement', true),
-      restore: owning('restore'),
-      redeemOffer: owning('redeemOffer'),
+      currentEntitlement: owning(store.currentEntitlement, true),
+      restore: owning(store.restore),
+      // The sheet opens at once. It is the outcome that may be late.
+      redeemOffer: () => store.redeemOffer().then((outcome) => owning(() => outcome)()),
     };
   }
 
@@ -150,6 +151,8 @@ export function createWorld() {
     Object.assign(world.tally, world.shelved);
     Object.assign(world, { shelved: {}, unreadable: null, searchesUnderWay: 0 });
     world.launches += 1;
+    // A damaged record that cannot be set aside stays unread, which the tally does not follow.
+    delete world.moods.disk;
     await whileClosed();
     const services = { disk: world.disk, places, ads, billing: createBilling() };
     world.app = await (world.app?.relaunch ?? launch)(services);
