@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useDeferredValue } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, glow, gradients, space } from '../styles/theme';
@@ -16,6 +17,8 @@ import AppText from './AppText';
  */
 export default function Page({ leading, title, trailing, footer, base, scrolls = true, children }) {
   const insets = useSafeAreaInsets();
+  // The frame answers the tap at once, and the content follows in slices while it fades in.
+  const isOpen = useDeferredValue(true, false);
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <View role="banner" style={styles.header}>
@@ -40,7 +43,7 @@ export default function Page({ leading, title, trailing, footer, base, scrolls =
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {children}
+            {isOpen && children}
           </ScrollView>
         ) : (
           children

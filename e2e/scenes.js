@@ -54,4 +54,12 @@ export const SCENES = {
     await find(page, 'Roulette', 'tab').click();
     return repeat(1, 4000, await aim(page, 'Spin'));
   },
+
+  async 'Switching tabs'(page) {
+    const taps = [];
+    for (const name of ['Hobby', 'Impulse', 'Settings', 'Roulette', 'Places']) {
+      taps.push(await aim(page, name, 'tab'));
+    }
+    return repeat(taps.length, 1000, (index) => taps[index]());
+  },
 };

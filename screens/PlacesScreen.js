@@ -40,7 +40,7 @@ export default function PlacesScreen({ route }) {
 
   const { results } = nearby;
   const hasResults = results?.total > 0;
-  const isList = view === 'list';
+  const isList = useDeferredValue(view) === 'list';
   const listKey = JSON.stringify([where.city?.id, radius.searched, categories, keyword, sort]);
   const [rows, loadMore] = usePagedRows(isList ? results : null, listKey);
   const picker = usePickForMe(results);
