@@ -63,7 +63,7 @@ function use(world, { node, role, key, label }, pick) {
       },
     };
   }
-  if (role === 'slider') {
+  if (role === 'adjustable') {
     const [actionName, times] = [pick(['increment', 'decrement']), pick([1, 2, 5])];
     const nudge = () => fireEvent(node, 'accessibilityAction', { nativeEvent: { actionName } });
     return { name: `${actionName} "${label}" ×${times}`, run: () => repeat(times, nudge) };

@@ -21,8 +21,8 @@ const newLayer = (name) => ({ name, texts: [], controls: [] });
 
 function controlOf(node, row) {
   const { props, type } = node;
-  const role = type === 'TextInput' ? 'field' : props.role;
-  if (!props.onClick && role !== 'field' && role !== 'slider') return null;
+  const role = type === 'TextInput' ? 'field' : (props.role ?? props.accessibilityRole);
+  if (!props.onClick && role !== 'field' && role !== 'adjustable') return null;
   const label = props['aria-label'] ?? props.accessibilityLabel ?? textOf(node);
   const { checked, disabled } = props.accessibilityState ?? {};
   return { node, role, label, key: keyOf(label), checked, disabled, row };
