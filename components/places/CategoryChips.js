@@ -42,7 +42,7 @@ export default function CategoryChips({ chosen, onChange }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  target: { flexGrow: 1, minWidth: '31%', paddingVertical: 3 },
+  target: { flexGrow: 1, minWidth: '29%', paddingVertical: 3 },
   chip: {
     flexGrow: 1,
     flexDirection: 'row',
