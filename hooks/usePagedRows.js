@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 const PAGE = 50;
 const NO_ROWS = [];
@@ -11,13 +11,11 @@ const NO_ROWS = [];
 export function usePagedRows(results, listKey) {
   const [paging, setPaging] = useState({ listKey, count: PAGE });
   if (paging.listKey !== listKey) setPaging({ listKey, count: PAGE });
-  // New rows are drawn in slices, after whatever answered the user's touch.
-  const shown = useDeferredValue(results);
-  const rows = shown?.total > 0 ? shown.first(paging.count) : NO_ROWS;
+  const rows = results?.total > 0 ? results.first(paging.count) : NO_ROWS;
 
   function loadMore() {
     if (paging.count < results?.total) setPaging({ listKey, count: paging.count + PAGE });
   }
 
-  return [results?.total > 0 ? rows : NO_ROWS, loadMore];
+  return [rows, loadMore];
 }

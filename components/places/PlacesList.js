@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useEffect, useRef } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useExclusive } from '../../hooks/useExclusive';
 import { colors } from '../../styles/theme';
@@ -21,11 +21,17 @@ export default function PlacesList({ ref, rows, onOpen, onMore, onRefresh, child
     latest.current = { onMore, onRefresh };
   });
 
+  // FlashList drops its layouts while it renders. If that render were a deferred one, React could
+  // pause it, and a row still on screen would throw on being measured. State set here never is.
+  const [data, setData] = useState(rows);
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useEffect(() => setData(rows), [rows]);
+
   return (
     <AboveRows value={children}>
       <FlashList
         ref={ref}
-        data={rows}
+        data={data}
         keyExtractor={idOf}
         renderItem={({ item }) => <PlaceRow place={item} onOpen={onOpen} />}
         onEndReached={() => latest.current?.onMore()}
